@@ -1,0 +1,40 @@
+export const FORMATS = [
+  'QR',
+  'EAN13',
+  'EAN8',
+  'UPCA',
+  'UPCE',
+  'CODE128',
+  'CODE39',
+  'ITF',
+  'DATAMATRIX',
+  'PDF417',
+  'AZTEC',
+  'CODE93',
+  'CODABAR',
+  'DATABAR',
+  'MICROQR',
+  'RMQR',
+] as const;
+
+export type Format = (typeof FORMATS)[number];
+
+/** One symbol of a multi-part (structured append) code. `index` counts from 0. */
+export interface Part {
+  id: string;
+  index: number;
+  count: number;
+}
+
+/** What a symbol holds, as plain JSON, so that it crosses threads and goes into storage unchanged. */
+export interface Code {
+  format: Format;
+  /** UPC-A has 12 digits and UPC-E has 8, as printed on the pack. */
+  text: string;
+  /** The ISO/IEC 15424 identifier, such as `]Q1`, which marks GS1 and ECI. */
+  symbology?: string;
+  /** The content in hexadecimal. Present only when it is not `text` in UTF-8. */
+  bytes?: string;
+  /** Present only on a part that has not been joined with the others. */
+  part?: Part;
+}

@@ -1,0 +1,1 @@
+export type Source = 'camera' | 'photo' | 'created' | 'typed';

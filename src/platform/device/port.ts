@@ -1,0 +1,10 @@
+export interface Device {
+  /** BCP 47 tags, most preferred first. */
+  languages(): string[];
+  /** The factor to apply to font sizes. It is 1 on phones, which scale text themselves. */
+  textScale: number;
+  /** Speaks through the screen reader, if one is on. */
+  announce(message: string): void;
+  /** Keeps the screen out of the app switcher's snapshot until the returned function is called. */
+  hideFromAppSwitcher(): () => void;
+}

@@ -1,0 +1,21 @@
+import type { ContactCard } from '../../domain/payload/contactCard';
+
+export interface Place {
+  lat: number;
+  lon: number;
+  label: string;
+}
+
+/** Gives things to other apps. Each call rejects when nothing could take it. A cancelled sheet is no failure. */
+export interface Handoff {
+  /** Takes an address that the domain has built or checked: `https:`, `mailto:`, `tel:`, `sms:` or an app's. */
+  open(href: string): Promise<void>;
+  /** False where opening `mailto:` succeeds even with no mail account. */
+  knowsIfMailIsSetUp: boolean;
+  openMap(place: Place): Promise<void>;
+  /** `vCard` is the same card as a file, for platforms that take no fields. */
+  addContact(card: ContactCard, vCard: string): Promise<void>;
+  addEvent(ics: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
