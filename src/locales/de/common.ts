@@ -1,0 +1,14 @@
+import type { common as en } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof en> = {
+  tab: { Scan: 'Scannen', Create: 'Erstellen', History: 'Verlauf', Settings: 'Optionen' },
+  close: 'Schließen',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  share: 'Teilen',
+  copy: 'Kopieren',
+  copied: 'Kopiert',
+  copyFailed: 'Die Zwischenablage ist nicht verfügbar.',
+  handoffFailed: 'Keine App auf diesem Gerät konnte das übernehmen. Sie können es stattdessen kopieren.',
+};

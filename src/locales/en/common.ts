@@ -1,0 +1,11 @@
+export const common = {
+  tab: { Scan: 'Scan', Create: 'Create', History: 'History', Settings: 'Settings' },
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  share: 'Share',
+  copy: 'Copy',
+  copied: 'Copied',
+  copyFailed: 'The clipboard is not available.',
+  handoffFailed: 'No app on this device could take this. You can copy it instead.',
+} as const;

@@ -1,0 +1,14 @@
+import type { common as en } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof en> = {
+  tab: { Scan: 'スキャン', Create: '作成', History: '履歴', Settings: '設定' },
+  close: '閉じる',
+  cancel: 'キャンセル',
+  save: '保存',
+  share: '共有',
+  copy: 'コピー',
+  copied: 'コピーしました',
+  copyFailed: 'クリップボードを使用できません。',
+  handoffFailed: '対応するアプリがこの端末にありません。代わりにコピーできます。',
+};
