@@ -38,3 +38,13 @@ export interface Code {
   /** Present only on a part that has not been joined with the others. */
   part?: Part;
 }
+
+/** The limit for typed and imported text: more than the largest code holds, 16 joined parts of 7,089 digits. */
+export const MAX_TEXT_LENGTH = 120_000;
+
+/** Two prints of one code are one choice. */
+export function distinctCodes(codes: Code[]): Code[] {
+  return codes.filter(
+    (code, index) => codes.findIndex(({ text, format }) => text === code.text && format === code.format) === index,
+  );
+}

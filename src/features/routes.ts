@@ -12,6 +12,9 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Shows the scan slice's current code. */
   Result: undefined;
+  Choose: undefined;
+  Batch: undefined;
+  CheckLink: undefined;
   ShowCode: { code: Code; title: string };
   Licences: undefined;
 };

@@ -24,6 +24,7 @@ export const result: Translation<typeof en> = {
   partTitle: 'Teil {{number}} von {{total}}',
   notSaved: {
     off: 'Nicht gespeichert: Der Verlauf ist ausgeschaltet.',
+    part: 'Nicht gespeichert: Nur vollständige Codes werden behalten.',
     secret: 'Nicht gespeichert: Dieser Code enthält ein Geheimnis.',
     failed: 'Nicht gespeichert: Der Verlauf ließ sich nicht schreiben.',
   },

@@ -21,6 +21,7 @@ export const result = {
   partTitle: 'Part {{number}} of {{total}}',
   notSaved: {
     off: 'Not saved: history is turned off.',
+    part: 'Not saved: only a complete code is kept.',
     secret: 'Not saved: this code holds a secret.',
     failed: 'Not saved: history could not be written.',
   },

@@ -24,6 +24,7 @@ export const result: Translation<typeof en> = {
   partTitle: 'Partie {{number}} sur {{total}}',
   notSaved: {
     off: 'Non enregistré : l’historique est désactivé.',
+    part: 'Non enregistré : seul un code complet est conservé.',
     secret: 'Non enregistré : ce code contient un secret.',
     failed: 'Non enregistré : l’écriture de l’historique a échoué.',
   },

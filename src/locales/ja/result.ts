@@ -24,6 +24,7 @@ export const result: Translation<typeof en> = {
   partTitle: '分割コード {{number}}/{{total}}',
   notSaved: {
     off: '履歴がオフのため、保存していません。',
+    part: '分割コードの一部のため、保存していません。',
     secret: '秘密の情報を含むため、保存していません。',
     failed: '履歴に書き込めず、保存できませんでした。',
   },

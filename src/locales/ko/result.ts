@@ -24,6 +24,7 @@ export const result: Translation<typeof en> = {
   partTitle: '분할 코드 {{number}}/{{total}}',
   notSaved: {
     off: '기록이 꺼져 있어 저장하지 않았어요.',
+    part: '완전한 코드가 아니어서 저장하지 않았어요.',
     secret: '비밀 정보가 담겨 있어 저장하지 않았어요.',
     failed: '기록에 쓸 수 없어 저장하지 못했어요.',
   },

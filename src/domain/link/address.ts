@@ -1,0 +1,64 @@
+import { parse as parseHost } from 'tldts';
+import { toUnicode } from 'tr46';
+import { basicURLParse, serializeHost, serializePath, serializeURL } from 'whatwg-url/lib/url-state-machine.js';
+import type { Address } from './types';
+
+const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false, detectIp: false };
+const WEB_SCHEME = /^https?:/i;
+const BARE_HOST = /^([^\s/\\?#:@]+)(?::\d{1,5})?(?:[/\\?#]\S*)?$/;
+const FOUR_PARTS = /^\d{1,3}(?:\.\d{1,3}){3}$/;
+const HOST_NAME = /^[\w-]+(?:\.[\w-]+)+$/;
+
+export function isWeb({ scheme }: Address): boolean {
+  return scheme === 'https' || scheme === 'http';
+}
+
+export function unicodeOf(host: string): string {
+  return host.includes('xn--') ? toUnicode(host).domain : host;
+}
+
+/** The registrable domain and public suffix of an ASCII host name; null when its ending is not a real one. */
+export function registered(name: string): { site: string; ending: string } | null {
+  const { domain, publicSuffix, isIcann, isPrivate } = parseHost(name, HOST_OPTIONS);
+  return publicSuffix && (isIcann || isPrivate) && (domain || isPrivate)
+    ? { site: domain ?? name, ending: publicSuffix }
+    : null;
+}
+
+/** The one parser for every address, on every platform. Null when the URL Standard rejects the text. */
+export function parseAddress(text: string): Address | null {
+  const url = basicURLParse(text);
+  if (!url) return null;
+  const host = url.host === null ? '' : serializeHost(url.host);
+  const isIp = url.host !== null && typeof url.host !== 'string';
+  const name = host.endsWith('.') ? host.slice(0, -1) : host;
+  const parts = isIp ? null : parseHost(name, HOST_OPTIONS);
+  return {
+    href: serializeURL(url),
+    scheme: url.scheme,
+    host,
+    unicodeHost: unicodeOf(host),
+    site: parts?.domain ?? name,
+    ending: parts?.publicSuffix ?? '',
+    hasPrivateEnding: parts?.isPrivate === true,
+    isIp,
+    userinfo: url.password ? `${url.username}:${url.password}` : url.username,
+    path: serializePath(url),
+    query: url.query ?? '',
+  };
+}
+
+/** A bare domain needs a real ending or four numbers, so that `12.50` and `invoice.pdf` stay text. */
+function isBareDomain(text: string): boolean {
+  const written = BARE_HOST.exec(text)?.[1];
+  if (!written || !/[.。]/.test(written)) return false;
+  const address = parseAddress(`https://${written}`);
+  if (!address) return false;
+  return address.isIp ? FOUR_PARTS.test(written) : HOST_NAME.test(address.host) && registered(address.host) !== null;
+}
+
+/** The text as an absolute web link, if it is one. A bare domain opens as https. */
+export function asWebLink(text: string): string | null {
+  if (WEB_SCHEME.test(text)) return text;
+  return isBareDomain(text) ? `https://${text}` : null;
+}

@@ -1,0 +1,39 @@
+import type { Tables } from './features';
+
+/** Tables are strings with one printable character a value, so that nothing is decoded when they load. */
+export const FIRST_CHARACTER = 35;
+export const LEVELS = 91;
+export const ZERO_LEVEL = 45;
+export const SURPRISE_STEP = 0.2;
+export const TREE_DEPTH = 6;
+
+/** A full binary tree in breadth-first order. A value above a node's threshold goes to its second child. */
+export interface Tree {
+  features: number[];
+  thresholds: number[];
+  leaves: number[];
+}
+
+export interface PackedTables {
+  weights: string;
+  weightStep: number;
+  surprises: string;
+}
+
+export function unpack({ weights, weightStep, surprises }: PackedTables): Tables {
+  return {
+    weight: bucket => (weights.charCodeAt(bucket) - FIRST_CHARACTER - ZERO_LEVEL) * weightStep,
+    surprise: triple => (surprises.charCodeAt(triple) - FIRST_CHARACTER) * SURPRISE_STEP,
+  };
+}
+
+/** The sum of the trees' leaves: the log-odds of phishing, were the two as common as in training. */
+export function forestScore(trees: Tree[], values: ArrayLike<number>): number {
+  let score = 0;
+  for (const { features, thresholds, leaves } of trees) {
+    let node = 0;
+    while (node < features.length) node = 2 * node + (values[features[node]] > thresholds[node] ? 2 : 1);
+    score += leaves[node - features.length];
+  }
+  return score;
+}

@@ -1,0 +1,16 @@
+import { hasHidden } from './hiddenCharacters';
+import type { Address, Finding } from './types';
+
+/** What a reader takes for the host: all between the scheme's slashes and the next forward slash. */
+export function apparentAuthority(text: string): string {
+  return /^[^:]*:[/\\\t\n\r]*([^/?#]*)/.exec(text)?.[1] ?? '';
+}
+
+/** Tricks in how a link is written, which parsing irons out. */
+export function spellingFinding(text: string, { host }: Address): Finding | null {
+  const authority = apparentAuthority(text);
+  const hidesHost =
+    /\\\.|\\[^\\@]*@/.test(authority) || hasHidden(authority) || /%[46][1-9a-f]|%[57][0-9a]|%2e/i.test(authority);
+  if (hidesHost) return { code: 'DISGUISED_HOST', evidence: { host } };
+  return hasHidden(text) || authority.includes('\\') ? { code: 'HIDDEN_CHARACTERS' } : null;
+}

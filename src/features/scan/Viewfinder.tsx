@@ -1,0 +1,109 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { camera } from '../../platform/camera';
+import { openHistory } from '../../state/history/open';
+import { loadChecks } from '../../state/scanFlow';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { colour, radius, space, TOUCH } from '../../ui/theme';
+import { FramingGuide } from './FramingGuide';
+import { useCameraCodes } from './useCameraCodes';
+
+interface Props {
+  active: boolean;
+  hint: string;
+  onError(): void;
+}
+
+export function Viewfinder({ active, hint, onError }: Props): ReactElement {
+  const { t } = useTranslation();
+  const onCodes = useCameraCodes(active);
+  const [hasTorch, setHasTorch] = useState(false);
+  const [torch, setTorch] = useState(false);
+
+  function onStarted(capabilities: { hasTorch: boolean }): void {
+    setHasTorch(capabilities.hasTorch);
+    // Warm up for the first result. A failure is reported when the result needs them.
+    void Promise.allSettled([loadChecks(), openHistory()]);
+  }
+
+  return (
+    <View style={styles.finder}>
+      <camera.Preview
+        active={active}
+        torch={torch && active}
+        onStarted={onStarted}
+        onCodes={onCodes}
+        onError={onError}
+      />
+      <View style={styles.overlay}>
+        <View style={styles.top}>
+          <View style={[styles.pill, styles.badge]}>
+            <Icon icon={WifiOff} tone="accent" size={16} />
+            <Text variant="label" tone="accent">
+              {t('scan.offline')}
+            </Text>
+          </View>
+          {hasTorch && (
+            <IconButton
+              icon={Flashlight}
+              label={t('scan.torch')}
+              role="switch"
+              aria-checked={torch}
+              tone={torch ? 'onFill' : 'text'}
+              onPress={() => setTorch(!torch)}
+              style={{ backgroundColor: torch ? colour.accent : colour.ground }}
+            />
+          )}
+        </View>
+        <FramingGuide looking={active} />
+        <View style={styles.bottom}>
+          <View style={styles.pill}>
+            <Text variant="smallStrong" centred aria-live="polite">
+              {hint}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  finder: {
+    flex: 1,
+    minHeight: 240,
+    marginHorizontal: -space.s,
+    borderRadius: radius.l,
+    overflow: 'hidden',
+    backgroundColor: colour.surface,
+  },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    padding: space.m,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  top: {
+    minHeight: TOUCH,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  bottom: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center', pointerEvents: 'none' },
+  pill: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: radius.m,
+    backgroundColor: colour.ground,
+  },
+  badge: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
+});
