@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CreateScreen } from '../features/create/CreateScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
+import { ManageHistoryScreen } from '../features/history/ManageHistoryScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
 import { ShowCodeScreen } from '../features/result/ShowCodeScreen';
 import type { Routes, TabRoutes } from '../features/routes';
@@ -54,6 +55,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Batch" getComponent={() => BatchScreen} />
           <Stack.Screen name="CheckLink" getComponent={() => CheckLinkScreen} />
           <Stack.Screen name="ShowCode" getComponent={() => ShowCodeScreen} />
+          <Stack.Screen name="ManageHistory" getComponent={() => ManageHistoryScreen} />
           <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { translateWith } from '../locales/translateWith';
 import { device } from '../platform/device';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { dismissNotice, type Notice } from '../state/notice';
@@ -18,7 +19,7 @@ const MS_TO_ACT = 5000;
 function Message({ notice: { key, values, action } }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const text = String(t(key, { replace: values, count: values?.count as number }));
+  const text = translateWith(t, key, values);
 
   useEffect(() => {
     device.announce(text);

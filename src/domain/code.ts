@@ -48,3 +48,23 @@ export function distinctCodes(codes: Code[]): Code[] {
     (code, index) => codes.findIndex(({ text, format }) => text === code.text && format === code.format) === index,
   );
 }
+
+/** The formats as their standards spell them, in every language. */
+export const FORMAT_NAMES: Record<Format, string> = {
+  QR: 'QR Code',
+  EAN13: 'EAN-13',
+  EAN8: 'EAN-8',
+  UPCA: 'UPC-A',
+  UPCE: 'UPC-E',
+  CODE128: 'Code 128',
+  CODE39: 'Code 39',
+  ITF: 'ITF',
+  DATAMATRIX: 'Data Matrix',
+  PDF417: 'PDF417',
+  AZTEC: 'Aztec',
+  CODE93: 'Code 93',
+  CODABAR: 'Codabar',
+  DATABAR: 'GS1 DataBar',
+  MICROQR: 'Micro QR',
+  RMQR: 'rMQR',
+};

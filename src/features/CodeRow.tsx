@@ -1,3 +1,4 @@
+import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,16 +16,19 @@ interface Props {
   verdict: Verdict | null;
   /** The user's own name for the code. */
   name?: string;
+  pinned?: boolean;
   time?: string;
   onPress(): void;
 }
 
 /** One code in a list: History, a batch, or the codes of one picture. */
-export function CodeRow({ payload, verdict, name, time, onPress }: Props): ReactElement {
+export function CodeRow({ payload, verdict, name, pinned, time, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const preview = previewOf(payload);
   const type = t(`payload.type.${payload.type}`);
-  const label = [name, preview, verdict ? t(`link.verdict.${verdict}`) : type, time].filter(Boolean).join(', ');
+  const label = [name, preview, verdict ? t(`link.verdict.${verdict}`) : type, pinned && t('history.pinned'), time]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
       <View style={styles.badge}>
@@ -47,6 +51,7 @@ export function CodeRow({ payload, verdict, name, time, onPress }: Props): React
               {type}
             </Text>
           )}
+          {pinned && <Icon icon={Pin} tone="accent" size={16} />}
           {time && (
             <Text variant="small" tone="muted">
               {time}

@@ -16,6 +16,7 @@ export type Routes = {
   Batch: undefined;
   CheckLink: undefined;
   ShowCode: { code: Code; title: string };
+  ManageHistory: undefined;
   Licences: undefined;
 };
 

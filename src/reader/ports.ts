@@ -1,4 +1,5 @@
 import type { Format } from '../domain/code';
+import type { Kernels } from './kernels';
 
 export interface Point {
   x: number;
@@ -52,4 +53,17 @@ export interface Decoded {
 /** ZXing. Synchronous, because the frame worklet is. Throws when the sizes do not fit the buffer. */
 export interface Decoder {
   decode(image: GreyImage, options: DecodeOptions): Decoded[];
+}
+
+export interface Engine {
+  decoder: Decoder;
+  kernels: Kernels;
+}
+
+/** A decoded picture without row padding: grey, RGB, or RGBA with straight alpha. */
+export interface Picture {
+  pixels: ArrayBuffer;
+  width: number;
+  height: number;
+  channels: 1 | 3 | 4;
 }

@@ -1,6 +1,6 @@
 import type { Code } from '../domain/code';
 import { NO_KNOWLEDGE } from '../domain/history/knowledge';
-import { codeOf, type RecordChange, type ScanRecord, type Source } from '../domain/history/record';
+import { codeOf, judgementOf, type RecordChange, type ScanRecord, type Source } from '../domain/history/record';
 import { openHistory } from './history/open';
 import { showNotice } from './notice';
 import { scanShown, scanStored, type Scan } from './scan';
@@ -54,6 +54,8 @@ export const presentRecord =
   async dispatch => {
     const [scan] = await examine([codeOf(record)], record.source);
     dispatch(scanShown({ ...scan, record }));
+    const judgement = judgementOf(scan.description);
+    if (judgement.verdict !== record.verdict) void dispatch(changeRecord({ ...scan, record }, judgement));
   };
 
 export const changeRecord =
@@ -63,6 +65,24 @@ export const changeRecord =
     try {
       const record = await (await openHistory()).change(scan.record.id, change);
       dispatch(scanStored({ ...scan, record }));
+    } catch {
+      dispatch(showNotice({ key: 'history.writeFailed' }));
+    }
+  };
+
+/** Shows the same bytes as another text, and keeps that reading in the record. */
+export const reread =
+  (scan: Scan, code: Code): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const [{ description }] = await examine([code], scan.source);
+    const changed = { ...scan, code, description };
+    dispatch(scanShown(changed));
+    if (!scan.record) return;
+    try {
+      const record = await (
+        await openHistory()
+      ).rewrite({ facts: { ...scan.record, rawText: code.text, bytes: code.bytes }, description });
+      dispatch(scanStored({ ...changed, record }));
     } catch {
       dispatch(showNotice({ key: 'history.writeFailed' }));
     }

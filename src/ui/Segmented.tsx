@@ -10,7 +10,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice of a few. It wraps, since five segments of our size do not fit a small phone. */

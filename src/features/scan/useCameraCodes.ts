@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { distinctCodes, type Code } from '../../domain/code';
+import { joinParts } from '../../domain/joinParts';
 import { RepeatGuard } from '../../domain/repeatGuard';
 import { haptics } from '../../platform/haptics';
 import { useAppDispatch } from '../../state/hooks';
@@ -9,6 +10,8 @@ import { examine, keep } from '../../state/scanFlow';
 import type { AppState } from '../../state/store';
 import { useOpenLink } from '../useOpenLink';
 import { useShowScans } from './useShowScans';
+
+const MOST_PARTS = 32;
 
 /** What happens when the camera reads codes. Gives the handler for the preview. */
 export function useCameraCodes(active: boolean): (codes: Code[]) => void {
@@ -19,6 +22,8 @@ export function useCameraCodes(active: boolean): (codes: Code[]) => void {
   const [guard] = useState(() => new RepeatGuard());
   // Frames keep arriving while a code is examined, and for a moment after the camera is told to stop.
   const listening = useRef(false);
+  // The parts of a multi-part code may be scanned one after another.
+  const parts = useRef<Code[]>([]);
 
   useEffect(() => {
     listening.current = active;
@@ -59,7 +64,8 @@ export function useCameraCodes(active: boolean): (codes: Code[]) => void {
 
   return inView => {
     if (!active || !listening.current) return;
-    const codes = distinctCodes(inView);
+    const codes = distinctCodes(joinParts(inView, parts.current));
+    parts.current = distinctCodes([...inView.filter(code => code.part), ...parts.current]).slice(0, MOST_PARTS);
     const { batch } = store.getState().scan;
     if (batch) {
       const fresh = codes.filter(code => !batch.some(scan => scan.code.text === code.text));

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { distinctCodes } from '../../domain/code';
+import { joinParts } from '../../domain/joinParts';
 import { codec } from '../../platform/codec';
 import { photos } from '../../platform/photos';
 import type { Picture } from '../../platform/photos/port';
@@ -38,7 +39,7 @@ export function usePictureReader(): PictureReader {
     const { codes, error } = await codec.decodeImage(picture.uri, { signal, onProgress });
     // A copy that cannot be removed now is swept at the next start.
     await picture.discard().catch(() => undefined);
-    const scans = await examine(distinctCodes(codes), 'photo');
+    const scans = await examine(distinctCodes(joinParts(codes)), 'photo');
     if (signal.aborted) return;
     cancel();
     if (error) dispatch(showNotice({ key: `scan.picture.${error}`, values: { megapixels: MAX_MEGAPIXELS } }));

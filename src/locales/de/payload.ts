@@ -42,7 +42,6 @@ export const payload: Translation<typeof en> = {
     start: 'Beginn',
     end: 'Ende',
     repeat: 'Wiederholung',
-    system: 'Zahlungssystem',
     payee: 'Empfänger',
     account: 'Konto',
     bankAccount: 'Konto',
@@ -85,7 +84,6 @@ export const payload: Translation<typeof en> = {
     pay: 'In Zahlungs-App öffnen',
     authenticator: 'Zur Authenticator-App',
     openApp: 'In App öffnen',
-    copyPassword: 'Passwort kopieren',
   },
   confirm: {
     app: 'An eine andere App übergeben?',

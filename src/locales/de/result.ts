@@ -10,7 +10,7 @@ export const result: Translation<typeof en> = {
   },
   destination: 'Ziel',
   leadsOnTo: 'Führt weiter zu',
-  findings: 'Gründe',
+  moreLinks: 'Weitere Links zeigen',
   innerLinks: 'Enthaltene Links',
   content: 'Ganzer Inhalt',
   asciiHost: 'Der Browser liest das als {{host}}',
@@ -21,7 +21,6 @@ export const result: Translation<typeof en> = {
   firstVisit: 'Zum ersten Mal auf dieser Seite.',
   rivalSites: 'Die Codes in diesem Bild führen zu verschiedenen Seiten. Prüfen Sie, ob einer aufgeklebt ist.',
   part: 'Teil {{number}} von {{total}}. Das ist nicht der ganze Inhalt: Scannen Sie auch die übrigen Teile.',
-  partTitle: 'Teil {{number}} von {{total}}',
   notSaved: {
     off: 'Nicht gespeichert: Der Verlauf ist ausgeschaltet.',
     part: 'Nicht gespeichert: Nur vollständige Codes werden behalten.',
@@ -33,6 +32,6 @@ export const result: Translation<typeof en> = {
   pin: 'Anheften',
   unpin: 'Lösen',
   showCode: 'Code zeigen',
-  codePicture: '{{format}}-Code',
+  codePicture: 'Bild: {{format}}',
   drawFailed: 'Dieser Code lässt sich nicht exakt nachzeichnen.',
 };

@@ -39,7 +39,6 @@ export const payload = {
     start: 'Starts',
     end: 'Ends',
     repeat: 'Repeats',
-    system: 'Payment system',
     payee: 'Payee',
     account: 'Account',
     bankAccount: 'Account',
@@ -82,7 +81,6 @@ export const payload = {
     pay: 'Open in payment app',
     authenticator: 'Add to authenticator',
     openApp: 'Open in app',
-    copyPassword: 'Copy password',
   },
   confirm: {
     app: 'Hand this to another app?',

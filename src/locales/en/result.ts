@@ -7,7 +7,7 @@ export const result = {
   },
   destination: 'Destination',
   leadsOnTo: 'Leads on to',
-  findings: 'Why',
+  moreLinks: 'Show more links',
   innerLinks: 'Links inside',
   content: 'Full content',
   asciiHost: 'The browser reads it as {{host}}',
@@ -18,7 +18,6 @@ export const result = {
   firstVisit: 'First time at this site.',
   rivalSites: 'The codes in this picture lead to different sites. Check that none is a sticker.',
   part: 'Part {{number}} of {{total}}. This is not the full content: scan the other parts too.',
-  partTitle: 'Part {{number}} of {{total}}',
   notSaved: {
     off: 'Not saved: history is turned off.',
     part: 'Not saved: only a complete code is kept.',
@@ -30,6 +29,6 @@ export const result = {
   pin: 'Pin',
   unpin: 'Unpin',
   showCode: 'Show code',
-  codePicture: '{{format}} code',
+  codePicture: 'Picture: {{format}}',
   drawFailed: 'This code cannot be drawn again exactly.',
 } as const;

@@ -42,7 +42,6 @@ export const payload: Translation<typeof en> = {
     start: 'Début',
     end: 'Fin',
     repeat: 'Récurrence',
-    system: 'Système de paiement',
     payee: 'Bénéficiaire',
     account: 'Compte',
     bankAccount: 'Compte',
@@ -85,7 +84,6 @@ export const payload: Translation<typeof en> = {
     pay: 'Ouvrir dans l’app de paiement',
     authenticator: 'Ajouter à l’authentificateur',
     openApp: 'Ouvrir dans l’app',
-    copyPassword: 'Copier le mot de passe',
   },
   confirm: {
     app: 'Transmettre à une autre app ?',

@@ -10,7 +10,7 @@ export const result: Translation<typeof en> = {
   },
   destination: 'Destination',
   leadsOnTo: 'Redirige vers',
-  findings: 'Pourquoi',
+  moreLinks: 'Voir plus de liens',
   innerLinks: 'Liens inclus',
   content: 'Contenu complet',
   asciiHost: 'Le navigateur lit {{host}}',
@@ -21,7 +21,6 @@ export const result: Translation<typeof en> = {
   firstVisit: 'Première fois sur ce site.',
   rivalSites: 'Les codes de cette image mènent à des sites différents. Vérifiez qu’aucun n’est un autocollant.',
   part: 'Partie {{number}} sur {{total}}. Le contenu est incomplet : scannez aussi les autres parties.',
-  partTitle: 'Partie {{number}} sur {{total}}',
   notSaved: {
     off: 'Non enregistré : l’historique est désactivé.',
     part: 'Non enregistré : seul un code complet est conservé.',
@@ -33,6 +32,6 @@ export const result: Translation<typeof en> = {
   pin: 'Épingler',
   unpin: 'Détacher',
   showCode: 'Voir le code',
-  codePicture: 'Code {{format}}',
+  codePicture: 'Image : {{format}}',
   drawFailed: 'Ce code ne peut pas être redessiné à l’identique.',
 };

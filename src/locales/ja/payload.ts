@@ -42,7 +42,6 @@ export const payload: Translation<typeof en> = {
     start: '開始',
     end: '終了',
     repeat: '繰り返し',
-    system: '決済方式',
     payee: '受取人',
     account: 'アカウント',
     bankAccount: '口座',
@@ -85,7 +84,6 @@ export const payload: Translation<typeof en> = {
     pay: '決済アプリで開く',
     authenticator: '認証アプリに追加',
     openApp: 'アプリで開く',
-    copyPassword: 'パスワードをコピー',
   },
   confirm: {
     app: 'ほかのアプリに渡しますか？',

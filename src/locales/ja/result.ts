@@ -10,7 +10,7 @@ export const result: Translation<typeof en> = {
   },
   destination: 'リンク先',
   leadsOnTo: '転送先',
-  findings: '理由',
+  moreLinks: 'リンクをさらに表示',
   innerLinks: '含まれるリンク',
   content: '全文',
   asciiHost: 'ブラウザでは {{host}} になります',
@@ -21,7 +21,6 @@ export const result: Translation<typeof en> = {
   firstVisit: '初めてのサイトです。',
   rivalSites: 'この画像のコードはリンク先が異なります。上からシールが貼られていないか確かめてください。',
   part: '全{{total}}個のうち{{number}}個目です。内容の一部なので、残りもスキャンしてください。',
-  partTitle: '分割コード {{number}}/{{total}}',
   notSaved: {
     off: '履歴がオフのため、保存していません。',
     part: '分割コードの一部のため、保存していません。',
@@ -33,6 +32,6 @@ export const result: Translation<typeof en> = {
   pin: 'ピン留め',
   unpin: 'ピン解除',
   showCode: 'コードを表示',
-  codePicture: '{{format}}コード',
+  codePicture: '{{format}}の画像',
   drawFailed: 'このコードは正確に再現できません。',
 };

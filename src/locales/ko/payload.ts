@@ -42,7 +42,6 @@ export const payload: Translation<typeof en> = {
     start: '시작',
     end: '종료',
     repeat: '반복',
-    system: '결제 방식',
     payee: '받는 분',
     account: '계정',
     bankAccount: '계좌',
@@ -85,7 +84,6 @@ export const payload: Translation<typeof en> = {
     pay: '결제 앱에서 열기',
     authenticator: '인증 앱에 추가',
     openApp: '앱에서 열기',
-    copyPassword: '비밀번호 복사',
   },
   confirm: {
     app: '다른 앱으로 넘길까요?',

@@ -10,7 +10,7 @@ export const result: Translation<typeof en> = {
   },
   destination: '연결되는 곳',
   leadsOnTo: '다시 이동하는 곳',
-  findings: '이유',
+  moreLinks: '링크 더 보기',
   innerLinks: '포함된 링크',
   content: '전체 내용',
   asciiHost: '브라우저가 읽는 주소: {{host}}',
@@ -21,7 +21,6 @@ export const result: Translation<typeof en> = {
   firstVisit: '처음 보는 사이트예요.',
   rivalSites: '이 이미지의 코드들이 서로 다른 사이트로 연결돼요. 덧붙인 스티커가 아닌지 확인하세요.',
   part: '{{total}}개 중 {{number}}번째 조각이에요. 전체 내용이 아니니 나머지도 스캔해 주세요.',
-  partTitle: '분할 코드 {{number}}/{{total}}',
   notSaved: {
     off: '기록이 꺼져 있어 저장하지 않았어요.',
     part: '완전한 코드가 아니어서 저장하지 않았어요.',
@@ -33,6 +32,6 @@ export const result: Translation<typeof en> = {
   pin: '고정',
   unpin: '고정 해제',
   showCode: '코드 보기',
-  codePicture: '{{format}} 코드',
+  codePicture: '{{format}} 이미지',
   drawFailed: '이 코드는 똑같이 다시 그릴 수 없어요.',
 };

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Code } from '../../domain/code';
 
-/** After a first denial Android still says `undetermined`; the `cameraIntroSeen` setting tells the two apart. */
 export type CameraAccess = 'undetermined' | 'granted' | 'denied' | 'no-camera';
 
 export interface PreviewProps {
@@ -15,7 +14,8 @@ export interface PreviewProps {
 }
 
 export interface Camera {
-  getAccess(): Promise<CameraAccess>;
+  /** After a first denial Android still says undetermined. `askedBefore` tells the two apart. */
+  getAccess(askedBefore: boolean): Promise<CameraAccess>;
   /** Shows the system prompt. */
   requestAccess(): Promise<CameraAccess>;
   /** Fills its parent with the live picture. Handles pinch to zoom and tap to focus. */

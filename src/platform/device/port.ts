@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 export interface Device {
   /** BCP 47 tags, most preferred first. */
   languages(): string[];
@@ -5,6 +7,10 @@ export interface Device {
   textScale: number;
   /** Speaks through the screen reader, if one is on. */
   announce(message: string): void;
+  /** Moves screen reader and keyboard focus to the view. The returned function gives it back. */
+  moveFocus(view: View): () => void;
+  /** Tells a browser which language the page is in. */
+  setLanguage?(tag: string): void;
   /** Keeps the screen out of the app switcher's snapshot until the returned function is called. */
   hideFromAppSwitcher(): () => void;
 }

@@ -1,0 +1,116 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import type { Filter } from '../../state/history/History';
+import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { TextField } from '../../ui/TextField';
+import { colour, space } from '../../ui/theme';
+import { RecordRow } from './RecordRow';
+import { MINUTE_MS } from './relativeTime';
+import { useRecords } from './useRecords';
+
+const FILTERS: Filter[] = ['all', 'scanned', 'created'];
+const PAGE = 40;
+
+function useNow(): number {
+  const [now, setNow] = useState(Date.now);
+  useFocusEffect(
+    useCallback(() => {
+      setNow(Date.now());
+      const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
+      return () => clearInterval(timer);
+    }, []),
+  );
+  return now;
+}
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const [listing, setListing] = useState({ filter: 'all' as Filter, search: '', limit: PAGE });
+  const [attempt, setAttempt] = useState(0);
+  const { records, trouble } = useRecords(listing, attempt);
+  const isNarrowed = listing.filter !== 'all' || listing.search !== '';
+
+  const header = (
+    <View style={styles.header}>
+      <Callout icon={Lock} text={t('history.note')} />
+      {!trouble && (
+        <>
+          <TextField
+            hideLabel
+            label={t('history.search')}
+            placeholder={t('history.search')}
+            inputMode="search"
+            autoCapitalize="none"
+            value={listing.search}
+            onChangeText={search => setListing({ ...listing, search, limit: PAGE })}
+          />
+          <Segmented
+            label={t('history.show')}
+            options={FILTERS.map(value => ({ value, label: t(`history.filter.${value}`) }))}
+            value={listing.filter}
+            onChange={filter => setListing({ ...listing, filter, limit: PAGE })}
+          />
+        </>
+      )}
+    </View>
+  );
+
+  const empty = (
+    <View style={styles.empty}>
+      {trouble && (
+        <EmptyState icon={DatabaseZap} title={t('history.troubleTitle')} text={t(`history.trouble.${trouble}`)} />
+      )}
+      {trouble && <Button label={t('scan.cameraError.retry')} onPress={() => setAttempt(attempt + 1)} />}
+      {records && (
+        <EmptyState icon={isNarrowed ? Search : Clock} title={t(isNarrowed ? 'history.noMatch' : 'history.empty')} />
+      )}
+      {!records && !trouble && <ActivityIndicator aria-label={t('history.loading')} color={colour.accent} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('common.tab.History')}
+      actions={
+        !trouble && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('history.manage')}
+            onPress={() => navigation.navigate('ManageHistory')}
+          />
+        )
+      }
+    >
+      <FlatList
+        data={records}
+        extraData={now}
+        renderItem={({ item }) => <RecordRow record={item} now={now} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={() => records?.length === listing.limit && setListing({ ...listing, limit: listing.limit * 2 })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: space.l },
+  header: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.s },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.l },
+});

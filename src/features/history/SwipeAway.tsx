@@ -1,0 +1,57 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Icon } from '../../ui/Icon';
+import { colour, radius, space } from '../../ui/theme';
+
+const START_DISTANCE = 16;
+const DELETE_DISTANCE = 110;
+
+/** Dragging the row to the left, far enough, calls `onSwiped`. */
+export function SwipeAway({ onSwiped, children }: { onSwiped(): Promise<unknown>; children: ReactNode }): ReactElement {
+  const [shift] = useState(() => new Animated.Value(0));
+  const [dragging, setDragging] = useState(false);
+
+  function settle(): void {
+    Animated.timing(shift, { toValue: 0, duration: 150, useNativeDriver: false }).start(() => setDragging(false));
+  }
+
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: -START_DISTANCE,
+    failOffsetY: [-START_DISTANCE, START_DISTANCE],
+    onActivate: () => setDragging(true),
+    onUpdate: ({ translationX }) => shift.setValue(Math.min(0, translationX)),
+    onDeactivate: ({ translationX, canceled }) =>
+      !canceled && translationX < -DELETE_DISTANCE ? void onSwiped().then(settle) : settle(),
+  });
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        {dragging && (
+          <View style={styles.behind}>
+            <Icon icon={Trash} tone="onFill" />
+          </View>
+        )}
+        <Animated.View style={[styles.front, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
+        {/* Takes the release of a mouse drag, which a browser would otherwise turn into a tap on the row. */}
+        {dragging && <View style={StyleSheet.absoluteFill} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: {
+    position: 'absolute',
+    inset: space.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xl,
+    borderRadius: radius.m,
+    backgroundColor: colour.danger,
+  },
+  front: { backgroundColor: colour.ground },
+});

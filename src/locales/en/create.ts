@@ -1,0 +1,23 @@
+export const create = {
+  template: 'Kind of code',
+  preview: 'Preview of your code',
+  waiting: 'Your code appears here',
+  tooLong: 'Too long for a QR code, which holds {{limit}} bytes.',
+  saveToPhotos: 'Save to photos',
+  saveToHistory: 'Save to history',
+  savedToPhotos: 'Saved to photos',
+  savedToHistory: 'Saved to history',
+  photosDenied: 'The app may not add photos. You can still use Share.',
+  failed: 'The picture could not be saved or shared.',
+  unreadable: 'This code did not read back the same, so it was not used. Change the text a little.',
+  error: {
+    required: 'Fill this in.',
+    text: 'Use at most 2,000 characters.',
+    ssid: 'A network name has at most 32 bytes.',
+    wpa: 'Use 8 to 63 characters, or 64 hex digits.',
+    sae: 'Use 8 to 63 characters.',
+    wep: 'Use 5, 13 or 26 characters, or 10 hex digits.',
+    email: 'Enter an address such as name@example.com.',
+    phone: 'Use 3 to 20 characters: digits, +, spaces, dashes, dots or brackets.',
+  },
+} as const;

@@ -1,0 +1,73 @@
+import type { history as en } from '../en/history';
+import type { Translation } from '../translation';
+
+export const history: Translation<typeof en> = {
+  note: 'Stocké uniquement sur ce téléphone.',
+  search: 'Rechercher',
+  show: 'Afficher',
+  loading: 'Chargement',
+  filter: {
+    all: 'Tous',
+    scanned: 'Scannés',
+    created: 'Créés',
+  },
+  source: {
+    camera: 'Caméra',
+    photo: 'Photo',
+    typed: 'Saisi',
+    created: 'Créé',
+  },
+  justNow: 'à l’instant',
+  pinned: 'Épinglé',
+  empty: 'Aucun code pour l’instant. Scannez-en ou créez-en un.',
+  noMatch: 'Aucun résultat. Changez de recherche ou de filtre.',
+  delete: 'Supprimer : {{what}}',
+  deleted: 'Supprimé',
+  undo: 'Annuler',
+  writeFailed: 'L’écriture de l’historique a échoué. Le stockage est-il plein ?',
+  troubleTitle: 'Historique indisponible',
+  trouble: {
+    otherTab: 'Il est ouvert dans un autre onglet. Fermez-le d’abord.',
+    newer: 'Il provient d’une version plus récente. Mettez l’app à jour ; rien n’a été modifié.',
+    damaged:
+      'Son fichier est endommagé et reste intact. Le scan fonctionne toujours. Réinstaller l’app crée un nouvel historique.',
+    unavailable: 'Le stockage est plein ou indisponible. Le scan fonctionne toujours.',
+  },
+  manage: 'Gérer l’historique',
+  noBackup: 'L’historique n’est dans aucune sauvegarde. Exportez-le avant de changer de téléphone.',
+  export: {
+    json: 'Exporter en JSON',
+    jsonDetail: 'Tout, pour l’importer plus tard',
+    csv: 'Exporter en CSV',
+    csvDetail: 'Pour un tableur',
+    title: 'Exporter avec les mots de passe ?',
+    passwords_one: 'Le fichier contiendra {{count}} mot de passe Wi-Fi en clair.',
+    passwords_other: 'Le fichier contiendra {{count}} mots de passe Wi-Fi en clair.',
+    anyway: 'Exporter quand même',
+    failed: 'L’export n’a pas pu être transmis.',
+  },
+  import: {
+    label: 'Importer',
+    detail: 'Ajoute les entrées d’un export JSON',
+    title: 'Importer et supprimer d’anciennes entrées ?',
+    drops_one: 'L’historique garde {{limit}} entrées. La plus ancienne non épinglée serait supprimée.',
+    drops_other:
+      'L’historique garde {{limit}} entrées. Les {{count}} plus anciennes non épinglées seraient supprimées.',
+    anyway: 'Importer quand même',
+    done: 'Ajouts : {{added}}. Doublons ou secrets : {{skipped}}.',
+    failed: 'Le fichier n’a pas pu être lu.',
+    unchanged: 'Rien n’a été importé.',
+    tooLarge: 'Le fichier dépasse {{megabytes}} Mo.',
+    encoding: 'Le fichier n’est pas en Unicode. Enregistrez-le en UTF-8.',
+    notJson: 'Le fichier est tronqué ou n’est pas du JSON. Un export CSV ne s’importe pas.',
+    notExport: 'Ce fichier n’est pas un export d’historique de cette app.',
+    newer: 'Le fichier provient d’une version plus récente. Mettez d’abord l’app à jour.',
+    badRecord: 'Dans l’entrée {{number}}, « {{field}} » est absent ou invalide.',
+  },
+  clear: {
+    label: 'Tout effacer',
+    title: 'Effacer tout l’historique ?',
+    text: 'Toutes les entrées seront supprimées, même épinglées. C’est irréversible.',
+    action: 'Tout supprimer',
+  },
+};

@@ -1,0 +1,117 @@
+'worklet';
+import { homographyOnto, scaleQuad, sidesOf, type Homography } from './geometry';
+import type { Engine, GreyImage, Picture, Quad } from './ports';
+
+/** A picture, then the same at half the size, a quarter, and so on. */
+export type Pyramid = GreyImage[];
+
+/** A straightened piece of a picture. */
+export interface Patch {
+  image: GreyImage;
+  toPicture: Homography;
+}
+
+/** The weights of red, green and blue in ordinary grey. */
+export const LUMA = [77, 150, 29];
+
+const LEAST_LEVEL_SIDE = 100;
+/** Spread below this many grey levels is taken for noise, and is not stretched further. */
+const NOISE = 10;
+
+/** A kernel refuses only sizes that are our own mistake, or the camera's. */
+export function accepted(didFit: boolean): void {
+  if (!didFit) throw new Error('A size does not fit its buffer.');
+}
+
+export function blank(width: number, height: number): GreyImage {
+  return { pixels: new ArrayBuffer(width * height), width, height, stride: width };
+}
+
+/** `weights` are those of red, green and blue, and add up to 256. */
+export function greyOf(
+  { kernels }: Engine,
+  { pixels, width, height, channels }: Picture,
+  weights: number[],
+): GreyImage {
+  if (channels === 1) return { pixels, width, height, stride: width };
+  const grey = blank(width, height);
+  accepted(kernels.toGrey(pixels, channels, weights[0], weights[1], weights[2], grey.pixels));
+  return grey;
+}
+
+export function pyramidOf({ kernels }: Engine, image: GreyImage): Pyramid {
+  const levels = [image];
+  for (let last = image; Math.min(last.width, last.height) >= 2 * LEAST_LEVEL_SIDE; last = levels[levels.length - 1]) {
+    const half = blank(last.width >> 1, last.height >> 1);
+    accepted(kernels.halve(last.pixels, last.width, last.height, last.stride, half.pixels));
+    levels.push(half);
+  }
+  return levels;
+}
+
+/** The largest level whose shorter side is at most this. A long screenshot is thus kept as sharp as a short one. */
+export function levelWithin(pyramid: Pyramid, side: number): number {
+  const level = pyramid.findIndex(({ width, height }) => Math.min(width, height) <= side && width <= 8192);
+  return level < 0 ? pyramid.length - 1 : level;
+}
+
+export function warp(
+  { kernels }: Engine,
+  image: GreyImage,
+  homography: Homography,
+  width: number,
+  height: number,
+): GreyImage {
+  const warped = blank(width, height);
+  accepted(
+    kernels.warp(
+      image.pixels,
+      image.width,
+      image.height,
+      image.stride,
+      new Float32Array(homography).buffer,
+      width,
+      warped.pixels,
+    ),
+  );
+  return warped;
+}
+
+/** Straightens a quadrilateral, from the smallest level that still has the detail for this width. */
+export function cutPatch(
+  engine: Engine,
+  pyramid: Pyramid,
+  outline: Quad,
+  wantedWidth: number,
+  wantedHeight: number,
+): Patch {
+  const width = Math.max(8, Math.round(wantedWidth) || 0);
+  const height = Math.max(8, Math.round(wantedHeight) || 0);
+  const shrink = Math.floor(Math.log2(sidesOf(outline).width / width)) || 0;
+  const level = Math.max(0, Math.min(pyramid.length - 1, shrink));
+  const image = warp(
+    engine,
+    pyramid[level],
+    homographyOnto(scaleQuad(outline, 1 / (1 << level)), width, height),
+    width,
+    height,
+  );
+  return { image, toPicture: homographyOnto(outline, width, height) };
+}
+
+/** Evens out glare and shadow. `radius` is in pixels, up to 80. */
+export function equalise({ kernels }: Engine, { pixels, width, height, stride }: GreyImage, radius: number): GreyImage {
+  const even = blank(width, height);
+  accepted(
+    kernels.equalise(
+      pixels,
+      width,
+      height,
+      stride,
+      Math.max(1, Math.min(20, Math.round(radius / 4))),
+      NOISE,
+      even.pixels,
+    ),
+  );
+  return even;
+}

@@ -1,0 +1,109 @@
+'worklet';
+import { distance } from '../geometry';
+import type { Point, Quad } from '../ports';
+import type { Finder } from './finders';
+
+/** Finders that could belong to one code, and the ways in which that code could lie. */
+export interface Group {
+  members: Finder[];
+  placements: Quad[];
+  /** About how many modules lie between two finders along a side. */
+  span: number;
+  /** 0 for a perfect square of equal finders. */
+  oddness: number;
+}
+
+const LEAST_SPAN = 9;
+const MOST_SPAN = 190;
+const MOST_UNIT_RATIO = 2;
+const MOST_SIDE_RATIO = 2.6;
+/** The cosine of the angle at the corner finder. Perspective skews it from a right angle. */
+const MOST_SKEW = 0.7;
+const NEIGHBOURS = 9;
+
+function partnersOf(finder: Finder, finders: Finder[]): Finder[] {
+  const partners = finders.filter(other => {
+    const span = (2 * Math.hypot(other.x - finder.x, other.y - finder.y)) / (finder.unit + other.unit);
+    return (
+      other.polarity === finder.polarity &&
+      other.unit < MOST_UNIT_RATIO * finder.unit &&
+      finder.unit < MOST_UNIT_RATIO * other.unit &&
+      span > LEAST_SPAN &&
+      span < MOST_SPAN
+    );
+  });
+  // Data can look like a finder for a scanline or two, so a much-crossed finder counts as nearer.
+  const remoteness = (other: Finder): number => distance(finder, other) / Math.min(other.crossings, finder.crossings);
+  return partners.sort((a, b) => remoteness(a) - remoteness(b)).slice(0, NEIGHBOURS);
+}
+
+/** The fourth corner if the code is flat on, and if the finders' sizes are due to perspective. */
+function fourthCorners(corner: Finder, right: Finder, below: Finder): Point[] {
+  return [0, -2 / 3].map(power => {
+    const [a, b, c] = [corner, right, below].map(({ unit }) => unit ** power);
+    return {
+      x: (b * right.x + c * below.x - a * corner.x) / (b + c - a),
+      y: (b * right.y + c * below.y - a * corner.y) / (b + c - a),
+    };
+  });
+}
+
+export function triples(finders: Finder[]): Group[] {
+  const groups: Group[] = [];
+  for (const corner of finders) {
+    const partners = partnersOf(corner, finders);
+    for (const right of partners) {
+      for (const below of partners) {
+        const ax = right.x - corner.x;
+        const ay = right.y - corner.y;
+        const bx = below.x - corner.x;
+        const by = below.y - corner.y;
+        if (ax * by - ay * bx <= 0) continue;
+        const width = Math.hypot(ax, ay);
+        const height = Math.hypot(bx, by);
+        const skew = Math.abs(ax * bx + ay * by) / (width * height);
+        const stretch = Math.abs(Math.log(width / height));
+        if (skew > MOST_SKEW || stretch > Math.log(MOST_SIDE_RATIO)) continue;
+        const span = (3 * Math.sqrt(width * height)) / (corner.unit + right.unit + below.unit);
+        const unequal = Math.abs(Math.log(right.unit / corner.unit)) + Math.abs(Math.log(below.unit / corner.unit));
+        const faint = 1 / Math.min(corner.crossings, right.crossings, below.crossings);
+        const placements = fourthCorners(corner, right, below).map((fourth): Quad => [corner, right, fourth, below]);
+        groups.push({
+          members: [corner, right, below],
+          placements,
+          span,
+          oddness: skew + stretch + unequal + faint + span / 400,
+        });
+      }
+    }
+  }
+  return groups.sort((a, b) => a.oddness - b.oddness);
+}
+
+/** For a code that has lost a finder to glare or damage. The two may share a side or a diagonal. */
+export function pairs(finders: Finder[]): Group[] {
+  const groups: Group[] = [];
+  for (const a of finders) {
+    for (const b of partnersOf(a, finders)) {
+      const turn = (from: Point, share: number): Point => ({
+        x: from.x - share * (b.y - a.y),
+        y: from.y + share * (b.x - a.x),
+      });
+      const middle = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+      const span = (2 * distance(a, b)) / (a.unit + b.unit);
+      const oddness = Math.abs(Math.log(a.unit / b.unit)) + 2 / Math.min(a.crossings, b.crossings) + span / 200;
+      const onSide = [1, 0.85, 1.15].flatMap((depth): Quad[] => [
+        [a, b, turn(b, depth), turn(a, depth)],
+        [b, turn(b, depth), turn(a, depth), a],
+      ]);
+      groups.push({ members: [a, b], placements: onSide, span, oddness });
+      groups.push({
+        members: [a, b],
+        placements: [[turn(middle, -0.5), b, turn(middle, 0.5), a]],
+        span: span / Math.SQRT2,
+        oddness,
+      });
+    }
+  }
+  return groups.sort((a, b) => a.oddness - b.oddness);
+}

@@ -1,0 +1,104 @@
+'worklet';
+import { placed } from '../decode';
+import { grow, mapQuad, project, rectangle, sidesOf } from '../geometry';
+import { cutPatch, equalise, warp } from '../pixels';
+import type { Decoded, Engine, GreyImage, Quad } from '../ports';
+import { record, type Search } from '../search';
+import { anchorsWithin, homographyOf, matchPlacements, nudge, outlineOf, sweepFourthCorner, type Grid } from './grid';
+import { fixedModules, landmarkPoints, LEAST_SIZE, MOST_SIZE, symbolPoints } from './layout';
+import { readModules } from './readModules';
+import { sampleUnbent } from './unbend';
+
+const PATCH_PIXELS_A_MODULE = 4;
+const PATCH_MARGIN = 7;
+const LIGHTING_MODULES = 5;
+/** Correlations with the finders and timing lines. Texture that is no QR code stays below them. */
+const LEAST_ROUGH_MATCH = 0.2;
+const LEAST_FITTED_MATCH = 0.48;
+const UNBEND_RADII = [3, 6];
+const OUTLINE_PATCH_SIDE = 240;
+const OUTLINE_MARGIN = 0.2;
+const LEAST_PIXELS_A_MODULE = 1.4;
+
+function readGrid(engine: Engine, image: GreyImage, start: Grid): { symbol?: Decoded; grid: Grid; sizeError: number } {
+  const { size, polarity } = start;
+  const fixed = fixedModules(size);
+  const readFlat = ({ anchors }: Grid): Decoded | undefined =>
+    readModules(
+      engine,
+      new Uint8Array(warp(engine, image, homographyOf(anchors, size), size, size).pixels),
+      fixed,
+      size,
+      polarity,
+    );
+  const points = symbolPoints(size, fixed);
+  const grid = nudge(engine, image, points, sweepFourthCorner(engine, image, points, start), 4);
+  let symbol = readFlat(grid);
+  let sizeError = 0;
+  for (const radius of UNBEND_RADII) {
+    if (symbol) break;
+    const unbent = sampleUnbent(engine, image, grid, radius);
+    symbol = readModules(engine, unbent.values, fixed, size, polarity);
+    sizeError = sizeError || 4 * Math.round(unbent.sizeError / 4);
+  }
+  return { symbol, grid, sizeError };
+}
+
+/** Fits a rough grid to the picture and reads it. Tells whether that worked. */
+export function regrid(search: Search, rough: Grid): boolean {
+  const { engine } = search;
+  const side = (rough.size + 2 * PATCH_MARGIN) * PATCH_PIXELS_A_MODULE;
+  const patch = cutPatch(engine, search.pyramid, outlineOf(rough, PATCH_MARGIN), side, side);
+  const image = equalise(engine, patch.image, LIGHTING_MODULES * PATCH_PIXELS_A_MODULE);
+  const margin = PATCH_MARGIN * PATCH_PIXELS_A_MODULE;
+  const anchors = anchorsWithin(rectangle(margin, margin, side - margin, side - margin), rough.size);
+
+  const fit = (size: number): Grid =>
+    nudge(engine, image, landmarkPoints(size), { size, anchors, polarity: rough.polarity, score: 0 }, 3);
+  const first = fit(rough.size);
+  if (first.score < LEAST_FITTED_MATCH) return false;
+  let { symbol, grid, sizeError } = readGrid(engine, image, first);
+  // On a large or bent code the timing lines cannot tell neighbouring sizes apart, but the edges can be counted.
+  const counted = rough.size + sizeError;
+  if (!symbol && sizeError !== 0 && counted >= LEAST_SIZE && counted <= MOST_SIZE)
+    ({ symbol, grid, sizeError } = readGrid(engine, image, fit(counted)));
+  return !!symbol && record(search, [placed(symbol, project(patch.toPicture, outlineOf(grid, 0)))]);
+}
+
+/** Tries every size and rotation on an outline, then regrids the best few. */
+export function regridOutline(search: Search, outline: Quad, tries: number): boolean {
+  const { engine } = search;
+  const { width, height } = sidesOf(outline);
+  if (!(width < 4 * height && height < 4 * width)) return false;
+  const side = OUTLINE_PATCH_SIDE * (1 + 2 * OUTLINE_MARGIN);
+  const patch = cutPatch(engine, search.pyramid, grow(outline, OUTLINE_MARGIN, OUTLINE_MARGIN), side, side);
+  const image = equalise(engine, patch.image, OUTLINE_PATCH_SIDE / 5);
+  const squares = [0, 0.04, 0.08, -0.04].map(inset => {
+    const from = OUTLINE_PATCH_SIDE * (OUTLINE_MARGIN + inset);
+    return rectangle(from, from, side - from, side - from);
+  });
+  const turned = squares.flatMap(square =>
+    [0, 1, 2, 3].map(turn => mapQuad(square, (_, corner) => square[(corner + turn) % 4])),
+  );
+
+  const guesses: Grid[] = [];
+  const mostSize = Math.min(OUTLINE_PATCH_SIDE / 3, Math.min(width, height) / LEAST_PIXELS_A_MODULE);
+  for (let size = LEAST_SIZE; size <= mostSize; size += 4) {
+    const placements = turned.map(square => anchorsWithin(square, size));
+    const scores = matchPlacements(engine, image, landmarkPoints(size), size, placements);
+    placements.forEach((anchors, at) =>
+      guesses.push({ size, anchors, polarity: Math.sign(scores[2 * at]), score: Math.abs(scores[2 * at]) }),
+    );
+  }
+  const best = (grids: Grid[], least: number, count: number): Grid[] =>
+    grids
+      .filter(({ score }) => score > least)
+      .sort((a, b) => b.score - a.score)
+      .slice(0, count);
+  const fitted = best(guesses, LEAST_ROUGH_MATCH, 3 * tries).map(guess =>
+    nudge(engine, image, landmarkPoints(guess.size), guess, 2),
+  );
+  return best(fitted, LEAST_FITTED_MATCH, tries).some(({ size, anchors, polarity, score }) =>
+    regrid(search, { size, anchors: project(patch.toPicture, anchors), polarity, score }),
+  );
+}

@@ -1,0 +1,100 @@
+'worklet';
+import { accepted, warp } from '../pixels';
+import type { Engine, GreyImage } from '../ports';
+import { homographyOf, type Grid } from './grid';
+
+// On a curved or creased code no homography fits. But edges lie between modules, so the phase of the edge energy says
+// how far each module has drifted from the grid.
+
+const SAMPLES = 6;
+const MARGIN = 3;
+
+export function smoothed(
+  { kernels }: Engine,
+  values: Float32Array<ArrayBuffer>,
+  side: number,
+  channels: number,
+  radius: number,
+): Float32Array<ArrayBuffer> {
+  const result = new Float32Array(values.length);
+  accepted(kernels.smooth(values.buffer, side, channels, radius, result.buffer));
+  return result;
+}
+
+/** Phase gives drift only up to whole modules. It is followed outwards from the first finder, clearest modules first. */
+function unwrap(phases: Float32Array, side: number, axis: number, seed: number): Float32Array {
+  const drift = new Float32Array(side * side);
+  const clarity = new Float32Array(side * side);
+  let total = 0;
+  for (let at = 0; at < drift.length; at++) {
+    drift[at] = Math.atan2(phases[4 * at + 2 * axis + 1], phases[4 * at + 2 * axis]) / (2 * Math.PI);
+    total += clarity[at] = Math.hypot(phases[4 * at + 2 * axis], phases[4 * at + 2 * axis + 1]);
+  }
+  const state = new Uint8Array(side * side);
+  const SETTLED = 2;
+  let waiting = [seed];
+  for (const share of [0.8, 0.5, 0.25, 0]) {
+    const queue = waiting;
+    waiting = [];
+    for (let next = 0; next < queue.length; next++) {
+      const at = queue[next];
+      if (at !== seed && clarity[at] < (share * total) / drift.length) {
+        waiting.push(at);
+        continue;
+      }
+      let sum = 0;
+      let weight = 0;
+      for (let way = 0; way < 4; way++) {
+        const near = way === 0 ? at - side : way === 1 ? at + side : way === 2 ? at - 1 : at + 1;
+        if (way > 1 && Math.abs((near % side) - (at % side)) > 1) continue;
+        if (state[near] === SETTLED) {
+          sum += drift[near] * clarity[near];
+          weight += clarity[near];
+        } else if (state[near] === 0) {
+          state[near] = 1;
+          queue.push(near);
+        }
+      }
+      if (weight > 0) drift[at] += Math.round(sum / weight - drift[at]);
+      state[at] = SETTLED;
+    }
+  }
+  return drift;
+}
+
+/**
+ * One grey value a module, following the drift. `sizeError` is how many modules more than the grid's size the edges
+ * count between the finders.
+ */
+export function sampleUnbent(
+  engine: Engine,
+  image: GreyImage,
+  { anchors, size }: Grid,
+  radius: number,
+): { values: Uint8Array; sizeError: number } {
+  const side = size + 2 * MARGIN;
+  const width = side * SAMPLES;
+  const flat = warp(engine, image, homographyOf(anchors, size, SAMPLES, MARGIN), width, width);
+  const raw = new Float32Array(4 * side * side);
+  accepted(engine.kernels.measurePhases(flat.pixels, side, raw.buffer));
+  const phases = smoothed(engine, raw, side, 4, radius);
+  const seed = (MARGIN + 4) * (side + 1);
+  const driftX = unwrap(phases, side, 0, seed);
+  const driftY = unwrap(phases, side, 1, seed);
+
+  const pixels = new Uint8Array(flat.pixels);
+  const values = new Uint8Array(size * size);
+  for (let at = 0; at < values.length; at++) {
+    const column = (at % size) + MARGIN;
+    const row = Math.floor(at / size) + MARGIN;
+    // The drift that counts is the one where the module really is.
+    const guess = row * side + column;
+    const there = guess + Math.round(driftY[guess]) * side + Math.round(driftX[guess]);
+    const x = Math.max(1, Math.min(width - 1, Math.round((column + 0.5 + (driftX[there] ?? 0)) * SAMPLES)));
+    const y = Math.max(1, Math.min(width - 1, Math.round((row + 0.5 + (driftY[there] ?? 0)) * SAMPLES)));
+    const corner = y * width + x;
+    values[at] = (pixels[corner] + pixels[corner - 1] + pixels[corner - width] + pixels[corner - width - 1]) >> 2;
+  }
+  const sizeError = (driftX[seed] - driftX[seed + size - 9] + driftY[seed] - driftY[seed + (size - 9) * side]) / 2;
+  return { values, sizeError };
+}

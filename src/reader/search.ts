@@ -1,0 +1,62 @@
+'worklet';
+import { isLinear } from './decode';
+import { centreOf, contains, distance, grow, sidesOf } from './geometry';
+import type { Pyramid } from './pixels';
+import type { Decoded, Engine, Point, Quad } from './ports';
+
+/** What the stages share while they search one picture. */
+export interface Search {
+  engine: Engine;
+  pyramid: Pyramid;
+  found: Decoded[];
+  /** Where ZXing saw a QR code and could not read it. */
+  failures: Quad[];
+  shouldStop(): boolean;
+}
+
+/** A scanline says little about how tall its barcode is, so it claims at least this share of its length as height. */
+const LEAST_BARS_HEIGHT = 0.25;
+
+function claimOf(symbol: Decoded): Quad {
+  const [a, b] = symbol.corners;
+  const { width, height } = sidesOf(symbol.corners);
+  if (!isLinear(symbol) || height > LEAST_BARS_HEIGHT * width) return grow(symbol.corners, 0.03, 0.03);
+  const dx = ((a.y - b.y) * LEAST_BARS_HEIGHT) / 2;
+  const dy = ((b.x - a.x) * LEAST_BARS_HEIGHT) / 2;
+  return [
+    { x: a.x - dx, y: a.y - dy },
+    { x: b.x - dx, y: b.y - dy },
+    { x: b.x + dx, y: b.y + dy },
+    { x: a.x + dx, y: a.y + dy },
+  ];
+}
+
+/** Whether a code that has been read lies on this point. */
+export function isTaken({ found }: Search, point: Point): boolean {
+  return found.some(
+    symbol =>
+      distance(symbol.corners[0], point) < 2 * distance(symbol.corners[0], symbol.corners[2]) &&
+      contains(claimOf(symbol), point),
+  );
+}
+
+function isSameSymbol(known: Decoded, fresh: Decoded): boolean {
+  const gap = distance(centreOf(known.corners), centreOf(fresh.corners));
+  const { width, height } = sidesOf(known.corners);
+  if (known.text === fresh.text && known.sequenceIndex === fresh.sequenceIndex)
+    return gap < Math.max(width, height) * (isLinear(known) ? 1 : 0.6);
+  // One set of bars has one reading, and bars inside a 2D code are none.
+  return isLinear(fresh) && contains(claimOf(known), centreOf(fresh.corners));
+}
+
+/** Keeps each symbol once. Tells whether any of them was read, now or before. */
+export function record(search: Search, symbols: Decoded[]): boolean {
+  for (const symbol of symbols) {
+    if (!symbol.isValid) {
+      if (symbol.format === 'QR') search.failures.push(symbol.corners);
+    } else if (symbol.bytes.byteLength > 0 && !search.found.some(known => isSameSymbol(known, symbol))) {
+      search.found.push(symbol);
+    }
+  }
+  return symbols.some(symbol => symbol.isValid);
+}

@@ -1,0 +1,61 @@
+'worklet';
+import { readBars } from '../bars/readBars';
+import { decode, inPicture, MATRIX_FORMATS } from '../decode';
+import { centreOf, contains, grow, sidesOf } from '../geometry';
+import { locate, type Blob } from '../locate';
+import { cutPatch, equalise } from '../pixels';
+import { regridOutline } from '../qr/regrid';
+import { isTaken, record, type Search } from '../search';
+
+const MARGIN = 0.3;
+const MOST_PATCH_SIDE = 560;
+const MOST_ENLARGEMENT = 2;
+const LEAST_SCORE = 0.7;
+
+/** The best blobs of the levels from `first` to `last`, the best first. */
+export function findBlobs({ engine, pyramid }: Search, first: number, last: number): Blob[] {
+  const blobs: Blob[] = [];
+  for (let level = first; level <= Math.min(last, pyramid.length - 1); level++)
+    blobs.push(...locate(engine, pyramid, level));
+  return blobs.filter(({ score }) => score > LEAST_SCORE).sort((a, b) => b.score - a.score);
+}
+
+/** ZXing reads a code that is upright and of a fair size much more often than the same code in the whole picture. */
+function readMatrix(search: Search, { outline }: Blob, isDeep: boolean): boolean {
+  const { engine } = search;
+  const area = grow(outline, MARGIN, MARGIN);
+  const { width, height } = sidesOf(area);
+  const scale = Math.min(
+    isDeep ? MOST_ENLARGEMENT : 1,
+    MOST_PATCH_SIDE / Math.sqrt(width * height) / (isDeep ? 1 : 1.4),
+  );
+  const { image, toPicture } = cutPatch(engine, search.pyramid, area, width * scale, height * scale);
+  if (!isDeep)
+    return record(
+      search,
+      inPicture(decode(engine, image, MATRIX_FORMATS, { tryInvert: true, tryRotate: true }), toPicture),
+    );
+  const even = equalise(engine, image, Math.min(image.width, image.height) / 12);
+  const options = { tryRotate: true, tryInvert: true, binarizer: 'FixedThreshold' } as const;
+  return (
+    record(search, inPicture(decode(engine, even, MATRIX_FORMATS, options), toPicture)) ||
+    regridOutline(search, outline, 2)
+  );
+}
+
+/** Reads the blobs that no code lies on yet, until `patience` of them have failed. Deep reading restores them first. */
+export function readBlobs(search: Search, blobs: Blob[], patience: number, isDeep: boolean): void {
+  const left = { bars: patience, matrix: patience };
+  for (const blob of blobs) {
+    const { kind, outline } = blob;
+    if (left[kind] === 0 || search.shouldStop()) continue;
+    if (
+      isTaken(search, centreOf(outline)) ||
+      search.found.some(
+        ({ corners }) => contains(outline, centreOf(corners)) && sidesOf(corners).width > sidesOf(outline).width / 2,
+      )
+    )
+      continue;
+    if (!(kind === 'bars' ? readBars(search, outline, isDeep) : readMatrix(search, blob, isDeep))) left[kind]--;
+  }
+}

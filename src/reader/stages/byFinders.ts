@@ -1,0 +1,93 @@
+'worklet';
+import { scaleQuad } from '../geometry';
+import { equalise } from '../pixels';
+import type { GreyImage } from '../ports';
+import { addFinders, type Finder } from '../qr/finders';
+import { matchPlacements, type Grid } from '../qr/grid';
+import { pairs, triples, type Group } from '../qr/groupFinders';
+import { landmarkPoints, LEAST_SIZE, MOST_SIZE } from '../qr/layout';
+import { regrid } from '../qr/regrid';
+import { isTaken, type Search } from '../search';
+
+const LIGHTING_RADIUS = 16;
+const MOST_FINDERS = 250;
+/** A finder measured across its diagonal seems up to √2 times as large, so the true span is more often longer. */
+const SPAN_RANGE = [0.8, 1.5];
+const LEAST_TRIPLE_MATCH = 0.4;
+const LEAST_PAIR_MATCH = 0.36;
+
+export interface FinderEffort {
+  /** How many groups in a row may fail the quick match, and how many may fail to read. */
+  groups: number;
+  failures: number;
+  withPairs: boolean;
+}
+
+/** The group's best sizes and placements by a quick match, on the equalised level that suits its modules. */
+function gridsOf(
+  search: Search,
+  even: GreyImage[],
+  { members, placements, span }: Group,
+  points: ArrayBuffer[],
+): Grid[] {
+  const { unit, polarity } = members[0];
+  const level = even.reduce((best, _, index) => (best < 0 || unit >= 2.5 * (1 << index) ? index : best), -1);
+  const scaled = placements.map(anchors => scaleQuad(anchors, 1 / (1 << level)));
+  const grids: Grid[] = [];
+  for (let size = LEAST_SIZE; size <= MOST_SIZE && size - 7 <= span * SPAN_RANGE[1]; size += 4) {
+    if (size - 7 < span * SPAN_RANGE[0] && size < MOST_SIZE) continue;
+    points[size] = points[size] ?? landmarkPoints(size);
+    const scores = matchPlacements(search.engine, even[level], points[size], size, scaled);
+    const matches = placements.map((_, index) => polarity * scores[2 * index]);
+    const score = Math.max(...matches);
+    if (score > (members.length === 3 ? LEAST_TRIPLE_MATCH : LEAST_PAIR_MATCH))
+      grids.push({ size, anchors: placements[matches.indexOf(score)], polarity, score });
+  }
+  return grids.sort((a, b) => b.score - a.score).slice(0, 2);
+}
+
+function readGroups(search: Search, even: GreyImage[], groups: Group[], effort: FinderEffort): void {
+  const points: ArrayBuffer[] = [];
+  const used = new Set<Finder>();
+  let { groups: groupsLeft, failures: failuresLeft } = effort;
+  for (const group of groups) {
+    if (groupsLeft === 0 || failuresLeft === 0 || search.shouldStop()) return;
+    if (group.members.some(finder => used.has(finder) || isTaken(search, finder))) continue;
+    const grids = gridsOf(search, even, group, points);
+    if (grids.some(grid => regrid(search, grid))) {
+      group.members.forEach(finder => used.add(finder));
+      groupsLeft = effort.groups;
+    } else {
+      groupsLeft--;
+      if (grids.length > 0) failuresLeft--;
+    }
+  }
+}
+
+/** Looks for QR finders on the levels from `first` to `last`, and regrids the codes that they outline. */
+export function readByFinders(search: Search, first: number, last: number, effort: FinderEffort): void {
+  const even: GreyImage[] = [];
+  const all: Finder[] = [];
+  for (let level = first; level <= Math.min(last, search.pyramid.length - 1); level++) {
+    even[level] = equalise(search.engine, search.pyramid[level], LIGHTING_RADIUS);
+    addFinders(search.engine, even[level], level, all);
+  }
+  all.sort((a, b) => b.crossings - a.crossings);
+  const free = (): Finder[] =>
+    all
+      .slice(0, 2 * MOST_FINDERS)
+      .filter(finder => !isTaken(search, finder))
+      .slice(0, MOST_FINDERS);
+  readGroups(search, even, triples(free()), effort);
+  if (effort.withPairs)
+    readGroups(
+      search,
+      even,
+      pairs(
+        free()
+          .filter(({ crossings }) => crossings > 1)
+          .slice(0, 30),
+      ),
+      effort,
+    );
+}

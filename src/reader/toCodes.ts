@@ -1,0 +1,52 @@
+'worklet';
+import type { Code } from '../domain/code';
+import { centreOf, sidesOf } from './geometry';
+import type { Decoded } from './ports';
+
+function hexOf(bytes: ArrayBuffer): string {
+  return Array.from(new Uint8Array(bytes), byte => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** The text that the bytes spell in UTF-8, or null. Worklet runtimes need not have a TextDecoder. */
+function utf8Of(hex: string): string | null {
+  try {
+    return decodeURIComponent(hex.replace(/../g, '%$&'));
+  } catch {
+    return null;
+  }
+}
+
+/** The eight digits on a UPC-E pack, from the twelve that ZXing expands them to. */
+function compressUpcE(digits: string): string {
+  const short = digits
+    .replace(/^(\d{3})([0-2])0000(\d{3})(\d)$/, '$1$3$2$4')
+    .replace(/^(\d{4})00000(\d\d)(\d)$/, (_, maker, item, check) => `${maker}${item}3${check}`)
+    .replace(/^(\d{5})00000(\d)(\d)$/, (_, maker, item, check) => `${maker}${item}4${check}`);
+  return short.replace(/^(\d{6})0000(\d\d)$/, '$1$2');
+}
+
+function toCode({ format, text, bytes, symbology, sequenceId, sequenceIndex, sequenceSize }: Decoded): Code {
+  // ZXing reports every UPC as thirteen digits. Users compare with what is printed.
+  if (format === 'UPCE') return { format, text: compressUpcE(text.slice(-12)), symbology };
+  if (format === 'UPCA' || (format === 'EAN13' && text.startsWith('0')))
+    return { format: 'UPCA', text: text.slice(-12), symbology };
+  const code: Code = { format, text, symbology };
+  const hex = hexOf(bytes);
+  if (utf8Of(hex) !== text) code.bytes = hex;
+  if (sequenceSize > 1 && sequenceIndex >= 0) code.part = { id: sequenceId, index: sequenceIndex, count: sequenceSize };
+  return code;
+}
+
+/** Rows from the top, each from the left. */
+export function toCodes(symbols: Decoded[]): Code[] {
+  const spots = symbols
+    .map(symbol => ({ symbol, centre: centreOf(symbol.corners), row: 0 }))
+    .sort((a, b) => a.centre.y - b.centre.y);
+  let first = spots[0];
+  for (const spot of spots) {
+    const { width, height } = sidesOf(first.symbol.corners);
+    if (spot.centre.y - first.centre.y > Math.max(Math.min(width, height), width / 4) / 2) first = spot;
+    spot.row = first.centre.y;
+  }
+  return spots.sort((a, b) => a.row - b.row || a.centre.x - b.centre.x).map(({ symbol }) => toCode(symbol));
+}

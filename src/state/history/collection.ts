@@ -1,0 +1,51 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { createRxDatabase, type RxCollection, type RxJsonSchema } from 'rxdb/plugins/core';
+import { v4 as uuid } from 'uuid';
+import type { Sql } from '../../platform/storage/port';
+import { sqliteStorage } from './sqliteStorage';
+import { prepareTable, type StoredRecord } from './table';
+
+const text = { type: 'string' } as const;
+const textOrNull = { type: ['string', 'null'] } as const;
+
+const SCHEMA: RxJsonSchema<StoredRecord> = {
+  version: 0,
+  primaryKey: 'id',
+  type: 'object',
+  properties: {
+    id: { type: 'string', maxLength: 36 },
+    source: text,
+    format: text,
+    rawText: text,
+    symbology: text,
+    bytes: text,
+    createdAt: text,
+    openedAt: textOrNull,
+    name: text,
+    pinned: { type: 'boolean' },
+    payloadType: text,
+    verdict: textOrNull,
+    findings: { type: 'array', items: text },
+    content: text,
+    search: text,
+    site: text,
+    payee: text,
+    account: text,
+  },
+};
+
+export async function openCollection(sql: Sql): Promise<RxCollection<StoredRecord>> {
+  await prepareTable(sql);
+  const database = await createRxDatabase<{ records: RxCollection<StoredRecord> }>({
+    // The name keys only RxDB's bookkeeping in memory, which no two connections may share.
+    name: `history-${uuid()}`,
+    storage: sqliteStorage(sql),
+    multiInstance: false,
+    // SQLite answers a query again faster than RxDB patches its result without JIT.
+    eventReduce: false,
+    // Hermes has no `crypto.subtle`.
+    hashFunction: async input => bytesToHex(sha256(utf8ToBytes(String(input)))),
+  });
+  return (await database.addCollections({ records: { schema: SCHEMA } })).records;
+}

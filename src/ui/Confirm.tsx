@@ -1,0 +1,51 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  text?: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  run(): void;
+}
+
+interface Props extends Question {
+  /** The label of the safe button, when "Cancel" would be unclear. */
+  refusal?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** The second tap of a double tap must not be taken as an answer. */
+const SETTLE_MS = 300;
+
+/** Asks before something risky. Not going ahead is the default. */
+export function Confirm({ title, text, action, run, refusal, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function goAhead(): void {
+    onClose();
+    run();
+  }
+
+  const buttons = (
+    <>
+      <Button kind="primary" label={refusal ?? t('common.cancel')} onPress={onClose} />
+      <Button kind="danger" label={action} disabled={!settled} onPress={goAhead} />
+    </>
+  );
+  return (
+    <Dialog title={title} onDismiss={onClose} buttons={buttons}>
+      {text && <Text tone="muted">{text}</Text>}
+      {children}
+    </Dialog>
+  );
+}

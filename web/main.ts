@@ -1,0 +1,9 @@
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+
+createRoot(document.getElementById('root') as HTMLElement).render(createElement(App));
+
+// Copying the app for offline use waits until the camera and the first result have had the processor.
+const OFFLINE_COPY_DELAY_MS = 1000;
+setTimeout(() => void navigator.serviceWorker?.register('/offline.js'), OFFLINE_COPY_DELAY_MS);
