@@ -7,7 +7,6 @@ import { Card } from '../../ui/Card';
 import { Segmented } from '../../ui/Segmented';
 import { TextField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { useSwitcherCover } from '../useSwitcherCover';
 
 const VERBATIM: TextInputProps = { autoCapitalize: 'none' };
 const EMAIL: TextInputProps = { autoCapitalize: 'none', inputMode: 'email' };
@@ -50,7 +49,6 @@ export function TemplateForm({ template, input, errors, showAllErrors, onChange 
   const values: Record<string, string | boolean> = input;
   const wifi = 'ssid' in input ? input : null;
   const fields = FIELDS[template].filter(([name]) => name !== 'password' || wifi?.security !== 'nopass');
-  useSwitcherCover(!!wifi?.password);
 
   return (
     <>

@@ -12,7 +12,6 @@ import { Callout } from '../../ui/Callout';
 import { Sheet } from '../../ui/Sheet';
 import { PAYLOAD_ICONS } from '../payloadSummary';
 import { useOpenLink } from '../useOpenLink';
-import { useSwitcherCover } from '../useSwitcherCover';
 import { FullContent } from './FullContent';
 import { InnerLinks } from './InnerLinks';
 import { LinkDetails } from './LinkDetails';
@@ -28,7 +27,6 @@ export function ResultScreen(): ReactElement | null {
   const openLink = useOpenLink();
   const scan = useAppSelector(state => state.scan.current);
   const [revealed, setRevealed] = useState(false);
-  useSwitcherCover(revealed);
   if (!scan) return null;
 
   const { code, description, record, notSaved } = scan;

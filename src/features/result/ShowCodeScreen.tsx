@@ -6,7 +6,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FORMAT_NAMES, type Code } from '../../domain/code';
 import type { Matrix } from '../../domain/make/matrix';
 import { parsePayload } from '../../domain/payload/parsePayload';
-import { maskedText } from '../../domain/payload/secrets';
 import { Body } from '../../ui/Body';
 import { CodePicture } from '../../ui/CodePicture';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,7 +15,6 @@ import { colour, space } from '../../ui/theme';
 import { previewOf } from '../payloadSummary';
 import { readsBack } from '../readsBack';
 import type { Routes } from '../routes';
-import { useSwitcherCover } from '../useSwitcherCover';
 
 /** A code that scans as something else at the till is worse than none. */
 async function drawExactly(code: Code): Promise<Matrix | 'failed'> {
@@ -29,7 +27,6 @@ export function ShowCodeScreen(): ReactElement {
   const navigation = useNavigation();
   const { code, title } = useRoute<RouteProp<Routes, 'ShowCode'>>().params;
   const [matrix, setMatrix] = useState<Matrix | 'failed'>();
-  useSwitcherCover(maskedText(code.text) !== code.text);
   useEffect(() => void drawExactly(code).then(setMatrix, () => setMatrix('failed')), [code]);
 
   return (

@@ -6,7 +6,6 @@ export const device: Device = {
   languages: () => [...navigator.languages],
   textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PIXELS,
   announce: message => document.getElementById('announcer')?.replaceChildren(message),
-  hideFromAppSwitcher: () => () => undefined,
   setLanguage: tag => document.documentElement.setAttribute('lang', tag),
   moveFocus(view) {
     const before = document.activeElement as HTMLElement | null;

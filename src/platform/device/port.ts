@@ -11,6 +11,4 @@ export interface Device {
   moveFocus(view: View): () => void;
   /** Tells a browser which language the page is in. */
   setLanguage?(tag: string): void;
-  /** Keeps the screen out of the app switcher's snapshot until the returned function is called. */
-  hideFromAppSwitcher(): () => void;
 }

@@ -1,30 +1,6 @@
 import { prepareZXingModule } from 'zxing-wasm/reader';
-import type { Format } from '../../../domain/code';
-import type { Binarizer, Decoded, Decoder } from '../../../reader/ports';
-
-/** ZXing's names for each format. The first is the one to ask for; it may answer with any. */
-const NAMES: Record<Format, string[]> = {
-  QR: ['QRCodeModel2,QRCodeModel1', 'QRCodeModel2', 'QRCodeModel1', 'QRCode'],
-  MICROQR: ['MicroQRCode'],
-  RMQR: ['RMQRCode'],
-  DATAMATRIX: ['DataMatrix'],
-  AZTEC: ['AztecCode', 'Aztec'],
-  PDF417: ['PDF417', 'CompactPDF417', 'MicroPDF417'],
-  EAN13: ['EAN13', 'ISBN'],
-  EAN8: ['EAN8'],
-  UPCA: ['UPCA'],
-  UPCE: ['UPCE'],
-  CODE128: ['Code128'],
-  CODE39: ['Code39', 'Code39Std', 'Code39Ext', 'Code32', 'PZN'],
-  CODE93: ['Code93'],
-  ITF: ['ITF', 'ITF14'],
-  CODABAR: ['Codabar'],
-  DATABAR: ['DataBar', 'DataBarOmni', 'DataBarStk', 'DataBarStkOmni', 'DataBarLtd', 'DataBarExp', 'DataBarExpStk'],
-};
-const FORMATS_BY_NAME = new Map(
-  Object.entries(NAMES).flatMap(([format, names]) => names.map(name => [name, format as Format])),
-);
-const BINARIZERS: Binarizer[] = ['LocalAverage', 'GlobalHistogram', 'FixedThreshold'];
+import type { Decoded, Decoder } from '../../../reader/ports';
+import { BINARIZERS, ZXING_FORMATS } from '../zxingNames';
 
 /** ZXing's defaults, with text mode `Plain`. */
 const FIXED_OPTIONS = {
@@ -50,7 +26,9 @@ export async function createDecoder(wasmBinary: ArrayBuffer): Promise<Decoder> {
       const rowsAtOnce = stride === width ? height : 1;
       for (let y = 0; y < height; y += rowsAtOnce)
         zxing.HEAPU8.set(new Uint8Array(pixels, y * stride, width * rowsAtOnce), address + y * width);
-      const names = formats.map(format => NAMES[format][0]).join(',');
+      const names = ZXING_FORMATS.filter(({ format, isAsked }) => isAsked && formats.includes(format))
+        .map(({ name }) => name)
+        .join(',');
       const options = {
         ...FIXED_OPTIONS,
         ...switches,
@@ -64,7 +42,7 @@ export async function createDecoder(wasmBinary: ArrayBuffer): Promise<Decoder> {
       const symbols: Decoded[] = [];
       for (let index = 0; index < results.size(); index++) {
         const result = results.get(index);
-        const format = result && FORMATS_BY_NAME.get(result.format);
+        const format = ZXING_FORMATS.find(({ name }) => name === result?.format)?.format;
         if (!result || !format) continue;
         const { isValid, text, lineCount, sequenceId, sequenceIndex, sequenceSize, position } = result;
         // Only the ECI form of the bytes starts with the identifier that marks ECI.

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">OfflineQr</string>
+    <string name="app_name">Offline QR</string>
 </resources>

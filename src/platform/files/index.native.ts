@@ -1,0 +1,18 @@
+import { pickFile, read } from '@dr.pogodin/react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import Share from 'react-native-share';
+import type { Files } from './port';
+import { withTemporaryFile } from './temporary.native';
+
+export const files: Files = {
+  async share({ name, mimeType, bytes }) {
+    await withTemporaryFile(name, bytes, url => Share.open({ url, type: mimeType, failOnCancel: false }));
+  },
+  async pick(maxBytes) {
+    // File providers disagree about the type of a JSON file, so every file is offered.
+    const [uri] = await pickFile();
+    if (!uri) return null;
+    const bytes = fromBase64((await read(uri, maxBytes + 1, 0, 'base64')).replace(/\s/g, ''));
+    return bytes.length > maxBytes ? 'too-large' : bytes;
+  },
+};

@@ -1,0 +1,49 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  mkdir,
+  readDir,
+  TemporaryDirectoryPath,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { percentDecode } from '../../domain/link/query';
+
+/** Android can only hand over a file that lies in the cache folder. */
+const OUTBOX = `${CachesDirectoryPath}/outbox`;
+/** Where iOS puts the copy that "Open in" makes. It is backed up, so nothing may stay there. */
+export const INBOX = `${DocumentDirectoryPath}/Inbox`;
+/** The other app may read the file only after its sheet has closed. */
+const HAND_OVER_MS = 120_000;
+const PICTURE = /^rn_image_picker|\.(?:jpe?g|png|gif|heic|webp|tiff?)$/i;
+
+export const pathOf = (uri: string): string => percentDecode(uri.replace(/^file:\/\//, ''));
+
+/** Writes a file for another app, and removes it soon after `use` has finished with it. */
+export async function withTemporaryFile<Result>(
+  name: string,
+  bytes: Uint8Array,
+  use: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const folder = `${OUTBOX}/${Date.now()}`;
+  await mkdir(folder);
+  try {
+    await writeFile(`${folder}/${name}`, toBase64(bytes), 'base64');
+    return await use(`file://${folder}/${name}`);
+  } finally {
+    setTimeout(() => void unlink(folder).catch(() => undefined), HAND_OVER_MS);
+  }
+}
+
+/** Removes what an earlier run left when it was ended early. `spared` is the picture that this run was opened with. */
+export async function sweepTemporaryFiles(spared: string): Promise<void> {
+  const list = (folder: string): Promise<{ name: string; path: string }[]> => readDir(folder).catch(() => []);
+  const [outgoing, incoming, temporary] = await Promise.all([OUTBOX, INBOX, TemporaryDirectoryPath].map(list));
+  const left = [
+    ...outgoing,
+    ...incoming.filter(({ name }) => !pathOf(spared).endsWith(`/${name}`)),
+    ...temporary.filter(({ name }) => PICTURE.test(name)),
+  ];
+  await Promise.allSettled(left.map(({ path }) => unlink(path)));
+}

@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+import Contacts from 'react-native-contacts';
+import { addressLine, type ContactCard } from '../../domain/payload/contactCard';
+
+/** Android's form has shown by the time it reports these: it only failed to read the saved contact back. */
+const AFTER_THE_FORM = /activity result|content uri|permission denial/i;
+
+/** Opens the system's new-contact form, which needs no permission. */
+export async function addContact(card: ContactCard): Promise<void> {
+  const [year, month, day] = card.birthday.split('-').map(Number);
+  const hasNameParts = card.givenName !== '' || card.familyName !== '';
+  const form = Contacts.openContactForm({
+    displayName: card.name,
+    givenName: hasNameParts ? card.givenName : card.name,
+    familyName: card.familyName,
+    company: card.org,
+    jobTitle: card.jobTitle,
+    note: card.note,
+    phoneNumbers: card.phones.map(({ label, value }) => ({ label: label || 'mobile', number: value })),
+    emailAddresses: card.emails.map(({ label, value }) => ({ label: label || 'other', email: value })),
+    urlAddresses: card.sites.map(url => ({ label: 'homepage', url })),
+    postalAddresses: card.addresses.map(address => {
+      const { label, street, city, region, postcode, country } = address;
+      return {
+        label: label || 'other',
+        formattedAddress: addressLine(address),
+        street,
+        pobox: '',
+        neighborhood: '',
+        city,
+        region,
+        state: region,
+        postCode: postcode,
+        country,
+      };
+    }),
+    ...(card.birthday && { birthday: { year, month, day } }),
+  });
+  await form.catch((error: Error) =>
+    Platform.OS === 'android' && AFTER_THE_FORM.test(`${error.message} ${String((error as { code?: string }).code)}`)
+      ? null
+      : Promise.reject(error),
+  );
+}

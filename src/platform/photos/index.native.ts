@@ -1,0 +1,31 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { pathOf, withTemporaryFile } from '../files/temporary.native';
+import type { Photos } from './port';
+
+/** From Android 10 on, adding a picture needs no permission. */
+const LAST_WITH_STORAGE_PERMISSION = 28;
+
+async function mayAddOnAndroid(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version > LAST_WITH_STORAGE_PERMISSION) return true;
+  return (await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE')) === 'granted';
+}
+
+export const photos: Photos = {
+  async pick() {
+    // No resizing and no `includeExtra`: the first would blur a code, the second needs library access.
+    const { assets, errorCode } = await launchImageLibrary({ mediaType: 'photo', assetRepresentationMode: 'current' });
+    if (errorCode) throw new Error(errorCode);
+    const uri = assets?.[0]?.uri;
+    return uri ? { uri, discard: async () => (uri.startsWith('file:') ? unlink(pathOf(uri)) : undefined) } : null;
+  },
+  async savePng(png) {
+    if (!(await mayAddOnAndroid())) return 'denied';
+    return withTemporaryFile('qr-code.png', png, uri => CameraRoll.saveAsset(uri, { type: 'photo' })).then(
+      () => 'saved',
+      (error: { code?: string }) => (error.code?.startsWith('E_PHOTO_LIBRARY_AUTH') ? 'denied' : Promise.reject(error)),
+    );
+  },
+};

@@ -1,0 +1,20 @@
+// The app's own Metro and Babel set-up, with the two libraries that need a phone replaced.
+const config = require('../../../metro.config');
+
+const STAND_INS = new Set(['react-native', 'react-native-worklets']);
+
+module.exports = {
+  ...config,
+  serializer: {
+    ...config.serializer,
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [require.resolve('./hermesGlobals.js')],
+  },
+  resolver: {
+    ...config.resolver,
+    resolveRequest: (context, name, platform) =>
+      STAND_INS.has(name)
+        ? { type: 'sourceFile', filePath: require.resolve('./standIns.js') }
+        : context.resolveRequest(context, name, platform),
+  },
+};

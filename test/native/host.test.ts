@@ -1,0 +1,125 @@
+import { writeFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { FORMATS } from '../../src/domain/code';
+import { describeCode } from '../../src/domain/describe';
+import cases from '../../src/domain/payload/fixtures/payloads.json';
+import { HARD_PICTURES } from '../core/hardPictures';
+import { codePng, qrPng, SAMPLES, scene } from '../core/pictures';
+import { buildHost, hostPicture, job, OUT, run, withWorklets } from './host';
+
+const LOGIN = 'http://192.168.4.20/login';
+
+beforeAll(buildHost);
+
+test('a QR code of a bare http address is danger, with NOT_HTTPS and IP_HOST', async () => {
+  const [{ descriptions, progress }] = job('scan', [await hostPicture('login', await qrPng(LOGIN))]);
+  expect(descriptions[0].link).toMatchObject({
+    verdict: 'danger',
+    findings: [{ code: 'NOT_HTTPS' }, { code: 'IP_HOST' }],
+  });
+  expect(progress.length).toBeGreaterThan(1);
+});
+
+test('every format reads through the C++ adapter', async () => {
+  const files = await Promise.all(FORMATS.map(async format => hostPicture(format, await codePng(format))));
+  expect(job('scan', files)).toMatchObject(FORMATS.map(format => ({ codes: [{ format, text: SAMPLES[format][1] }] })));
+});
+
+test('a bad, oversized, blank or cancelled picture gives its error', async () => {
+  writeFileSync(`${OUT}/bad`, 'not a picture');
+  writeFileSync(`${OUT}/huge`, '30000 30000\n');
+  const files = [
+    `${OUT}/bad`,
+    `${OUT}/huge`,
+    await hostPicture('blank', await scene(300, 300, [])),
+    await hostPicture('cancelled', await qrPng(LOGIN)),
+  ];
+  expect(job('scan', files).map(({ error }) => error)).toEqual([
+    'UNREADABLE_IMAGE',
+    'TOO_LARGE',
+    'NOT_FOUND',
+    'NOT_FOUND',
+  ]);
+});
+
+test("payloads and links mean the same in the phone's bundle as on Node", () => {
+  const texts = [
+    ...cases.map(({ raw }) => raw),
+    'https://evil.example/@paypal.com',
+    'https://pàypal.com',
+    'https://paypa1.com',
+    'https://мвд.рф',
+  ];
+  expect(job('describe', texts)).toEqual(texts.map(text => describeCode({ format: 'QR', text })));
+});
+
+test('the photo worklet restores hard pictures from its serialised form', async () => {
+  const pictures = Object.entries(HARD_PICTURES);
+  const files = await Promise.all(
+    pictures.map(async ([, { draw }], index) => hostPicture(`hard-${index}`, await draw())),
+  );
+  const texts = withWorklets(
+    '({ readFile }, files) => files.map(file => readFile(file).codes.map(code => code.text))',
+    files,
+  );
+  expect(texts).toEqual(pictures.map(([, { text }]) => [text]));
+});
+
+/** Gives a picture to the frame worklet as a camera would: rows padded with noise, and the last one cut short. */
+const FILM = `({ readCameraFrame, pictureLoader }, [file, count]) => {
+  const { pixels, width, height } = pictureLoader.load(file, 1, true);
+  const bytesPerRow = width + 37;
+  const plane = Uint8Array.from({ length: bytesPerRow * (height - 1) + width }, (_, at) => at * 97);
+  for (let y = 0; y < height; y++) plane.set(new Uint8Array(pixels, y * width, width), y * bytesPerRow);
+  let disposed = 0;
+  const frame = { width, height, getPlanes: () => [{ bytesPerRow, getPixelBuffer: () => plane.buffer }], dispose: () => disposed++ };
+  const texts = Array.from({ length: count }, () => readCameraFrame(frame).map(code => code.text));
+  return { texts, disposed };
+}`;
+
+test.each([
+  ['a QR code on the first frame', () => qrPng(LOGIN), [[LOGIN]]],
+  ['a barcode once two frames agree', () => codePng('EAN13'), [[], [SAMPLES.EAN13[1]]]],
+  [
+    'nothing through a whole cycle of deep passes',
+    async () =>
+      sharp(await qrPng(LOGIN))
+        .blur(12)
+        .toBuffer(),
+    Array(10).fill([]),
+  ],
+])('the frame worklet, from its serialised form and on padded rows, reads %s', async (_, draw, texts) => {
+  const file = await hostPicture('frame', await scene(1280, 720, [{ input: await draw() }]));
+  expect(withWorklets(FILM, [file, texts.length])).toEqual({ texts, disposed: texts.length });
+});
+
+test('the bridge refuses sizes that do not fit their buffer', () => {
+  const sizes = [
+    [10, 10, 10],
+    [11, 10, 10],
+    [10, 11, 10],
+    [10, 10, 11],
+    [0, 10, 10],
+    [-1, 10, 10],
+    [1e12, 1, 1e12],
+    [null, 1, 1],
+  ];
+  const body = `({ engine }, sizes) => sizes.map(size => {
+    const [width, height, stride] = size.map(side => side ?? NaN);
+    const switches = { tryHarder: true, tryRotate: true, tryInvert: true, tryDownscale: true, isPure: false, returnErrors: false };
+    const options = { ...switches, formats: ['QR'], binarizer: 'LocalAverage', minLineCount: 2, maxSymbols: 1 };
+    const pixels = new ArrayBuffer(100);
+    const isHalved = engine.kernels.halve(pixels, width, height, stride, new ArrayBuffer(25));
+    try { return [isHalved, engine.decoder.decode({ pixels, width, height, stride }, options)]; } catch (error) { return [isHalved, error.message]; }
+  })`;
+  expect(withWorklets(body, sizes)).toEqual([
+    [true, []],
+    ...sizes.slice(1).map(() => [false, expect.stringContaining('does not fit')]),
+  ]);
+});
+
+test('the kernels survive fuzzing under AddressSanitizer and UBSan', () => {
+  expect(() =>
+    run(`${OUT}/fuzz`, ['-seed=1', '-max_total_time=20', '-max_len=400', `-artifact_prefix=${OUT}/`]),
+  ).not.toThrow();
+});

@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import sharp from 'sharp';
+
+export const OUT = '.cache/host';
+
+export const run = (program: string, args: string[], env = {}) =>
+  execFileSync(program, args, {
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: 1 << 28,
+    env: { ...process.env, NODE_ENV: 'production', ...env },
+  });
+
+export function bundle(entry: string, platform: string, output: string, extra: string[] = []) {
+  mkdirSync(OUT, { recursive: true });
+  run('npx', [
+    'react-native',
+    'bundle',
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--platform',
+    platform,
+    '--entry-file',
+    entry,
+    '--bundle-output',
+    output,
+    ...extra,
+  ]);
+}
+
+export function buildHost() {
+  run('bash', ['test/native/fetch-zxing.sh']);
+  run('make', ['-s', `-j${availableParallelism()}`, '-f', 'test/native/host/Makefile']);
+  bundle('test/native/bundle/entry.ts', 'ios', `${OUT}/entry.js`, ['--config', 'test/native/bundle/metro.config.js']);
+}
+
+function host(script: string, argument: object) {
+  writeFileSync(`${OUT}/argument.json`, JSON.stringify(argument));
+  const { answer, error } = JSON.parse(run(`${OUT}/host`, [script, `${OUT}/argument.json`], { JSC_useJIT: 'false' }));
+  if (error) throw new Error(error);
+  return answer;
+}
+
+/** One of the jobs in bundle/entry.ts, without JIT. */
+export const job = (name: string, input: string[] = []) => host(`${OUT}/entry.js`, { job: name, input });
+
+/** Calls a function in a new process that holds nothing but the app's worklets, rebuilt from their serialised form. */
+export function withWorklets(body: string, input: unknown) {
+  writeFileSync(
+    `${OUT}/worklets.js`,
+    `print(JSON.stringify({ answer: (${body})(${job('serialise')}, JSON.parse(argument).input) }));`,
+  );
+  return host(`${OUT}/worklets.js`, { input });
+}
+
+/** Writes a picture in the form that the host's loader reads. */
+export async function hostPicture(name: string, picture: Buffer | string) {
+  const { data, info } = await sharp(picture, { autoOrient: true })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  writeFileSync(`${OUT}/${name}.rgba`, Buffer.concat([Buffer.from(`${info.width} ${info.height}\n`), data]));
+  return `${OUT}/${name}.rgba`;
+}

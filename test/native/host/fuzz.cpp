@@ -1,0 +1,40 @@
+// Calls each kernel with odd sizes, strides and buffers, each buffer allocated exactly so that an overrun is caught.
+#include "kernels.h"
+#include <cmath>
+#include <fuzzer/FuzzedDataProvider.h>
+#include <list>
+#include <tuple>
+
+namespace {
+struct Arguments {
+  FuzzedDataProvider& input;
+  std::list<std::vector<uint8_t>> buffers;
+
+  template <typename T> T next() {
+    if constexpr (std::is_same_v<T, double>) {
+      const int choice = input.ConsumeIntegralInRange(0, 99);
+      const double odd[] = {NAN, INFINITY, -1, 0.5, 1e18, 256};
+      return choice < 94 ? choice : odd[choice - 94];
+    } else if constexpr (std::is_same_v<T, size_t>) {
+      return buffers.back().size();
+    } else {
+      auto& buffer = buffers.emplace_back(input.ConsumeIntegralInRange(0, 12000));
+      const auto pattern = input.ConsumeBytes<uint8_t>(input.ConsumeIntegralInRange(0, 64));
+      for (size_t at = 0; at < buffer.size() && !pattern.empty(); at++) buffer[at] = pattern[at % pattern.size()];
+      return buffer.data();
+    }
+  }
+
+  // Braces, because they fix the order in which the arguments are made.
+  template <typename... T> void call(bool (*kernel)(T...)) { std::apply(kernel, std::tuple<T...>{next<T>()...}); }
+};
+} // namespace
+
+extern "C" int LLVMFuzzerTestOneInput(const uint8_t* data, size_t size) {
+  FuzzedDataProvider input(data, size);
+  Arguments arguments{input};
+  int chosen = input.ConsumeIntegralInRange(0, 11);
+  const auto callChosen = [&](auto... kernels) { ((chosen-- == 0 ? arguments.call(kernels) : void()), ...); };
+  callChosen(toGrey, halve, warp, equalise, measureCells, findFinders, matchPoints, measurePhases, smooth, averageBand, convolve, fitEan);
+  return 0;
+}
