@@ -37,6 +37,7 @@ function controls(page: Page) {
 export async function startApp(device: Device = {}) {
   const { server, address } = await serve('dist/web', 0);
   const { context, folder } = await launch(device);
+  context.setDefaultTimeout(20_000);
   const faults: string[] = [];
   context.on(
     'request',

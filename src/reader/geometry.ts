@@ -5,7 +5,7 @@ import type { Point, Quad } from './ports';
 export type Homography = number[];
 
 export function distance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  return Math.sqrt((a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y));
 }
 
 export function centreOf([a, b, c, d]: Quad): Point {

@@ -36,7 +36,7 @@ export interface Kernels {
   findFinders(pixels: ArrayBuffer, width: number, height: number, stride: number, finders: ArrayBuffer): boolean;
   /**
    * `points` is float32 x, y and sign: 1 dark, -1 light, 0 unknown. For each homography, two float32: the correlation
-   * of the picture with the signed points, and its contrast at the unknown ones.
+   * of the picture with the signed points, and its contrast at the unknown ones. Points are taken in fours.
    */
   matchPoints(
     pixels: ArrayBuffer,

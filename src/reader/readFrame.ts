@@ -3,11 +3,11 @@ import type { Code } from '../domain/code';
 import { isLinear } from './decode';
 import { levelWithin } from './pixels';
 import type { Engine, GreyImage } from './ports';
-import { newSearch, surveyStages } from './readPhoto';
-import type { Search } from './search';
+import { surveyStages } from './readPhoto';
+import { newSearch, type Search } from './search';
 import { findBlobs, readBlobs } from './stages/byBlobs';
 import { readByFinders } from './stages/byFinders';
-import { readEqualised, readFailures, readLevel } from './stages/wholePicture';
+import { readEqualised, readFailures, readInvertedBars, readLevel } from './stages/wholePicture';
 import { toCodes } from './toCodes';
 
 /** What the camera's reader remembers between frames. It is plain data, so that a worklet runtime can own it. */
@@ -21,8 +21,8 @@ const GLANCE_SIDE = 300;
 const WORKING_SIDE = 600;
 /** The costly stages take turns, one a frame, so each comes round in this many frames. */
 const CYCLE = 10;
-const LIGHT_EFFORT = { groups: 4, failures: 1, withPairs: false };
-const DEEP_EFFORT = { groups: 12, failures: 2, withPairs: true };
+const LIGHT_EFFORT = { groups: 4, failures: 1, withPairs: false, leastCrossings: 3 };
+const DEEP_EFFORT = { groups: 12, failures: 2, withPairs: true, leastCrossings: 3 };
 
 export function newCameraReader(): CameraReader {
   return { frame: 0, sightings: [] };
@@ -45,6 +45,7 @@ function searchFrame(search: Search, turn: number, expectsBars: boolean): void {
     });
   if (turn === 5) readBlobs(search, blobs, 4, false);
   if (turn === 6) readEqualised(search, levelWithin(pyramid, GLANCE_SIDE));
+  if (turn === 8 || expectsBars) readInvertedBars(search, working);
   readFailures(search, 1);
 }
 

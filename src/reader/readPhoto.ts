@@ -1,14 +1,23 @@
 'worklet';
 import type { Code } from '../domain/code';
-import { MATRIX_FORMATS } from './decode';
+import { isLinear, MATRIX_FORMATS } from './decode';
+import { scaleQuad, sidesOf } from './geometry';
 import { SEARCH_MS } from './limits';
 import type { Blob } from './locate';
-import { greyOf, levelWithin, LUMA, pyramidOf } from './pixels';
-import type { Engine, GreyImage, Picture } from './ports';
-import type { Search } from './search';
+import { equalise, greyOf, levelWithin, LUMA } from './pixels';
+import type { Engine, Picture } from './ports';
+import { newSearch, type Search } from './search';
 import { findBlobs, readBlobs } from './stages/byBlobs';
-import { readByFinders } from './stages/byFinders';
-import { readAsOneCode, readEnlarged, readEqualised, readFailures, readLevel } from './stages/wholePicture';
+import { readByFinders, USUAL_EFFORT } from './stages/byFinders';
+import { readCloseUps } from './stages/closeUp';
+import {
+  readAsOneCode,
+  readEnlarged,
+  readEqualised,
+  readFailures,
+  readInvertedBars,
+  readLevel,
+} from './stages/wholePicture';
 import { toCodes } from './toCodes';
 
 export interface PhotoSearch {
@@ -26,17 +35,15 @@ const COLOUR_CHANNELS = [
 // Shorter sides, in pixels, of the levels on which the stages work.
 const GLANCE_SIDE = 400;
 const LOCATOR_SIDE = 1100;
-const FINDER_SIDE = 1600;
+const FINDER_SIDE = 1100;
 const DETAIL_SIDE = 3200;
 const SMALL_PICTURE_SIDE = 700;
 const LEAST_SIDE = 8;
 
-const USUAL_EFFORT = { groups: 12, failures: 3, withPairs: true };
-const GREAT_EFFORT = { groups: 60, failures: 8, withPairs: true };
-
-export function newSearch(engine: Engine, image: GreyImage, shouldStop: () => boolean): Search {
-  return { engine, pyramid: pyramidOf(engine, image), found: [], failures: [], shouldStop };
-}
+const SMALL_CODE_SIDE = 130;
+const LEAST_NEIGHBOUR_SCORE = 2;
+const FAINT_RADIUS = 24;
+const GREAT_EFFORT = { groups: 60, failures: 8, withPairs: true, leastCrossings: 1 };
 
 /** Cheap stages that run on every picture, since it may hold more codes than the first. */
 export function surveyStages(search: Search): (() => void)[] {
@@ -50,7 +57,18 @@ export function surveyStages(search: Search): (() => void)[] {
     () => readByFinders(search, levelWithin(pyramid, FINDER_SIDE), Infinity, USUAL_EFFORT),
     () => readBlobs(search, (blobs = findBlobs(search, levelWithin(pyramid, LOCATOR_SIDE), Infinity)), patience, false),
     () => readFailures(search, 2),
-    () => readBlobs(search, blobs, search.found.length > 0 ? 1 : patience, true),
+    () => {
+      // Beside a code that has been read, only a blob of its own kind is worth restoring.
+      const kinds = search.found.map(symbol => (isLinear(symbol) ? 'bars' : 'matrix'));
+      if (kinds.length === 0) readBlobs(search, blobs, patience, true);
+      else
+        readBlobs(
+          search,
+          blobs.filter(({ kind, score }) => kinds.includes(kind) && score > LEAST_NEIGHBOUR_SCORE),
+          1,
+          true,
+        );
+    },
   ];
 }
 
@@ -65,10 +83,23 @@ function rescueStages(search: Search, picture: Picture): (() => void)[] {
     if (channel.found.length === 0) readLevel(channel, levelWithin(pyramid, LOCATOR_SIDE), {});
     search.found = channel.found;
   };
+  const readFaint = (): void => {
+    const level = levelWithin(pyramid, GLANCE_SIDE);
+    const even = newSearch(engine, equalise(engine, pyramid[level], FAINT_RADIUS), search.shouldStop);
+    const blobs = findBlobs(even, 0, 1).map(({ kind, outline, score }) => ({
+      kind,
+      score,
+      outline: scaleQuad(outline, 1 << level),
+    }));
+    readBlobs(search, blobs, 3, true);
+  };
   return [
     () => readLevel(search, detail, { tryRotate: true, tryInvert: true, tryDownscale: true }),
     () => readFailures(search, 3),
     () => readByFinders(search, levelWithin(pyramid, 2 * DETAIL_SIDE), Infinity, GREAT_EFFORT),
+    () => readInvertedBars(search, levelWithin(pyramid, LOCATOR_SIDE)),
+    readFaint,
+    () => readCloseUps(search, findBlobs(search, levelWithin(pyramid, FINDER_SIDE), Infinity), 6),
     () => readEqualised(search, levelWithin(pyramid, LOCATOR_SIDE)),
     () => isSmall && readAsOneCode(search),
     () => isSmall && readEnlarged(search, 2),
@@ -77,6 +108,17 @@ function rescueStages(search: Search, picture: Picture): (() => void)[] {
       detail < levelWithin(pyramid, LOCATOR_SIDE) &&
       readBlobs(search, findBlobs(search, detail, levelWithin(pyramid, LOCATOR_SIDE) - 1), 4, false),
   ].concat(picture.channels === 1 ? [] : COLOUR_CHANNELS.map(weights => () => readChannel(weights)));
+}
+
+/** Where a code was barely large enough to be seen, its neighbours may not have been. */
+function lookCloser(search: Search): void {
+  for (let level = levelWithin(search.pyramid, FINDER_SIDE); level > 0 && !search.shouldStop(); level--) {
+    const small = search.found.filter(
+      ({ format, corners }) => format === 'QR' && sidesOf(corners).width < SMALL_CODE_SIDE << level,
+    );
+    if (small.length === 0) return;
+    readByFinders(search, level - 1, level - 1, search.found.length > 3 ? GREAT_EFFORT : USUAL_EFFORT);
+  }
 }
 
 /** Every code in a picture, once each, in reading order. Parts of a multi-part code are not yet joined. */
@@ -95,5 +137,6 @@ export function readPhoto(engine: Engine, picture: Picture, watcher?: PhotoSearc
     stages[stage]();
     watcher?.onProgress((stage + 1) / stages.length);
   }
+  lookCloser(search);
   return toCodes(search.found);
 }

@@ -1,8 +1,8 @@
 'worklet';
 import { isLinear } from './decode';
 import { centreOf, contains, distance, grow, sidesOf } from './geometry';
-import type { Pyramid } from './pixels';
-import type { Decoded, Engine, Point, Quad } from './ports';
+import { pyramidOf, type Pyramid } from './pixels';
+import type { Decoded, Engine, GreyImage, Point, Quad } from './ports';
 
 /** What the stages share while they search one picture. */
 export interface Search {
@@ -12,6 +12,10 @@ export interface Search {
   /** Where ZXing saw a QR code and could not read it. */
   failures: Quad[];
   shouldStop(): boolean;
+}
+
+export function newSearch(engine: Engine, image: GreyImage, shouldStop: () => boolean): Search {
+  return { engine, pyramid: pyramidOf(engine, image), found: [], failures: [], shouldStop };
 }
 
 /** A scanline says little about how tall its barcode is, so it claims at least this share of its length as height. */

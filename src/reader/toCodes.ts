@@ -37,6 +37,12 @@ function toCode({ format, text, bytes, symbology, sequenceId, sequenceIndex, seq
   return code;
 }
 
+/** A barcode's corners may enclose only one scanline. */
+function heightOf({ corners }: Decoded): number {
+  const { width, height } = sidesOf(corners);
+  return Math.max(Math.min(width, height), width / 4);
+}
+
 /** Rows from the top, each from the left. */
 export function toCodes(symbols: Decoded[]): Code[] {
   const spots = symbols
@@ -44,8 +50,7 @@ export function toCodes(symbols: Decoded[]): Code[] {
     .sort((a, b) => a.centre.y - b.centre.y);
   let first = spots[0];
   for (const spot of spots) {
-    const { width, height } = sidesOf(first.symbol.corners);
-    if (spot.centre.y - first.centre.y > Math.max(Math.min(width, height), width / 4) / 2) first = spot;
+    if (spot.centre.y - first.centre.y > Math.max(heightOf(first.symbol), heightOf(spot.symbol)) / 2) first = spot;
     spot.row = first.centre.y;
   }
   return spots.sort((a, b) => a.row - b.row || a.centre.x - b.centre.x).map(({ symbol }) => toCode(symbol));

@@ -35,8 +35,8 @@ export function Dialog({ title, tone, onDismiss, children, buttons }: Props): Re
                   {title}
                 </Text>
                 {children}
-                <View style={styles.buttons}>{buttons}</View>
               </ScrollView>
+              <View style={styles.buttons}>{buttons}</View>
             </Rise>
           </SafeAreaView>
         </KeyboardAvoidingView>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colour.outline,
   },
-  content: { gap: space.l, padding: space.l },
+  content: { gap: space.l, padding: space.l, paddingBottom: space.s },
   title: { paddingHorizontal: space.xs, paddingTop: space.s },
-  buttons: { gap: space.s },
+  buttons: { gap: space.s, padding: space.l, paddingTop: space.s },
 });

@@ -1,5 +1,5 @@
 // Pictures that need restoring, and the screenshots that people really send. All are drawn here.
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Matrix } from '../../src/domain/make/matrix';
 import { codePng, matrixPng, qrMatrix, qrPng, SAMPLES, scene, seeded } from './pictures';
 
@@ -8,7 +8,7 @@ const svg = (width: number, height: number, shapes: string) =>
   sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`))
     .png()
     .toBuffer();
-const edit = async (picture: Promise<Buffer>, change: (image: sharp.Sharp) => sharp.Sharp) =>
+const edit = async (picture: Promise<Buffer>, change: (image: Sharp) => Sharp) =>
   change(sharp(await picture)).toBuffer();
 const onDesk = async (picture: Promise<Buffer>) => scene(900, 700, [{ input: await picture }]);
 

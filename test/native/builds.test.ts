@@ -6,7 +6,8 @@ const HERMESC = 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc';
 test.each(['ios', 'android'])('the %s release bundle compiles to less than 8 MB of Hermes bytecode', platform => {
   const source = `${OUT}/${platform}.js`;
   bundle('index.js', platform, source);
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${source}.hbc`, source]);
+  // The flags of React Native's own release build.
+  run(HERMESC, ['-O', '-output-source-map', '-w', '-emit-binary', '-out', `${source}.hbc`, source]);
   expect(statSync(`${source}.hbc`).size).toBeLessThan(8_000_000);
   expect(
     readFileSync(source, 'utf8').match(

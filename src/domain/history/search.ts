@@ -3,10 +3,9 @@ import type { Payload } from '../payload/types';
 
 /** Ignores case, accents and character width. Composing again keeps Korean syllables and Japanese voicing whole. */
 export function foldForSearch(text: string): string {
-  // eslint-disable-next-line no-control-regex
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f\x00]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
     .toLowerCase()
     .replace(/ß/g, 'ss');

@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { raw } from 'bwip-js/generic';
+import bwip from 'bwip-js/generic';
 import type { Code } from '../code';
 import { bytesOf, hasEci } from '../payload/characterSets';
 import { isMarkedGs1 } from '../payload/product';
@@ -53,7 +53,8 @@ export function redraw(code: Code): Matrix {
   if (!encoder) throw new Error(`${code.format} cannot be drawn.`);
   const takesMarks = !/^(?:EAN|UPC|ITF|CODE39)/.test(code.format);
   const name = code.format === 'CODE39' && /[^A-Z0-9 $%+./-]/.test(code.text) ? 'code39ext' : encoder;
-  const [symbol] = raw(name, takesMarks ? marked(code) : code.text, { binarytext: true, parsefnc: takesMarks });
+  const options = { bcid: name, text: takesMarks ? marked(code) : code.text, binarytext: true, parsefnc: takesMarks };
+  const [symbol] = bwip.raw(options);
   if ('sbs' in symbol) return fromBars(symbol.sbs);
   const { pixs, pixx } = symbol;
   const rowHeight = symbol.pixy / (pixs.length / pixx);

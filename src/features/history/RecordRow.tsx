@@ -41,24 +41,26 @@ export const RecordRow = memo(function RecordRow({ record, now }: { record: Scan
 
   return (
     <SwipeAway onSwiped={remove}>
-      <View style={styles.row}>
-        <View style={styles.code}>
-          <CodeRow
-            payload={payload}
-            verdict={record.verdict}
-            name={record.name}
-            pinned={record.pinned}
-            time={when.join(' · ')}
-            onPress={() => void open()}
+      {isDragged => (
+        <View style={styles.row}>
+          <View style={styles.code}>
+            <CodeRow
+              payload={payload}
+              verdict={record.verdict}
+              name={record.name}
+              pinned={record.pinned}
+              time={when.join(' · ')}
+              onPress={() => isDragged || void open()}
+            />
+          </View>
+          <IconButton
+            icon={Trash}
+            tone="muted"
+            label={t('history.delete', { what: record.name || previewOf(payload) })}
+            onPress={() => void remove()}
           />
         </View>
-        <IconButton
-          icon={Trash}
-          tone="muted"
-          label={t('history.delete', { what: record.name || previewOf(payload) })}
-          onPress={() => void remove()}
-        />
-      </View>
+      )}
     </SwipeAway>
   );
 });

@@ -8,8 +8,14 @@ import { colour, radius, space } from '../../ui/theme';
 const START_DISTANCE = 16;
 const DELETE_DISTANCE = 110;
 
+interface Props {
+  onSwiped(): Promise<unknown>;
+  /** A browser turns the end of a mouse drag into a tap, which the row must ignore. */
+  children(isDragged: boolean): ReactNode;
+}
+
 /** Dragging the row to the left, far enough, calls `onSwiped`. */
-export function SwipeAway({ onSwiped, children }: { onSwiped(): Promise<unknown>; children: ReactNode }): ReactElement {
+export function SwipeAway({ onSwiped, children }: Props): ReactElement {
   const [shift] = useState(() => new Animated.Value(0));
   const [dragging, setDragging] = useState(false);
 
@@ -18,6 +24,7 @@ export function SwipeAway({ onSwiped, children }: { onSwiped(): Promise<unknown>
   }
 
   const pan = usePanGesture({
+    testID: 'swipe',
     disableReanimated: true,
     activeOffsetX: -START_DISTANCE,
     failOffsetY: [-START_DISTANCE, START_DISTANCE],
@@ -35,9 +42,9 @@ export function SwipeAway({ onSwiped, children }: { onSwiped(): Promise<unknown>
             <Icon icon={Trash} tone="onFill" />
           </View>
         )}
-        <Animated.View style={[styles.front, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
-        {/* Takes the release of a mouse drag, which a browser would otherwise turn into a tap on the row. */}
-        {dragging && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={[styles.front, { transform: [{ translateX: shift }] }]}>
+          {children(dragging)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -20,17 +20,17 @@ const PICTURE = /^rn_image_picker|\.(?:jpe?g|png|gif|heic|webp|tiff?)$/i;
 
 export const pathOf = (uri: string): string => percentDecode(uri.replace(/^file:\/\//, ''));
 
-/** Writes a file for another app, and removes it soon after `use` has finished with it. */
+/** Writes a file for another app, and removes it soon after `handOver` has finished with it. */
 export async function withTemporaryFile<Result>(
   name: string,
   bytes: Uint8Array,
-  use: (uri: string) => Promise<Result>,
+  handOver: (uri: string) => Promise<Result>,
 ): Promise<Result> {
   const folder = `${OUTBOX}/${Date.now()}`;
   await mkdir(folder);
   try {
     await writeFile(`${folder}/${name}`, toBase64(bytes), 'base64');
-    return await use(`file://${folder}/${name}`);
+    return await handOver(`file://${folder}/${name}`);
   } finally {
     setTimeout(() => void unlink(folder).catch(() => undefined), HAND_OVER_MS);
   }

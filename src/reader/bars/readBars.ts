@@ -17,7 +17,7 @@ const BAND_ROWS = 10;
 const BAND_ORDER = [3, 2, 4, 1, 5, 0, 6];
 /** In samples. 0 is the band as it is. */
 const BLURS = [0, 2, 3, 4.2, 5.6];
-const LEAST_TURNS = 24;
+const LEAST_TURNS = 14;
 const LEAST_BANDS = 2;
 const LEAST_WEAK_BANDS = 4;
 
@@ -69,9 +69,6 @@ export function readBars(search: Search, outline: Quad, isDeep: boolean): boolea
   );
   return record(
     search,
-    inPicture(
-      decode(search.engine, image, LINEAR_FORMATS, { minLineCount: 3, tryInvert: true }).filter(isTrusted),
-      toPicture,
-    ),
+    inPicture(decode(search.engine, image, LINEAR_FORMATS, { minLineCount: 3 }).filter(isTrusted), toPicture),
   );
 }

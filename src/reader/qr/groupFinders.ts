@@ -6,7 +6,8 @@ import type { Finder } from './finders';
 /** Finders that could belong to one code, and the ways in which that code could lie. */
 export interface Group {
   members: Finder[];
-  placements: Quad[];
+  /** Worked out on demand, since most groups are never tried. */
+  placements(): Quad[];
   /** About how many modules lie between two finders along a side. */
   span: number;
   /** 0 for a perfect square of equal finders. */
@@ -16,25 +17,26 @@ export interface Group {
 const LEAST_SPAN = 9;
 const MOST_SPAN = 190;
 const MOST_UNIT_RATIO = 2;
-const MOST_SIDE_RATIO = 2.6;
+const MOST_SIDE_RATIO = 4.5;
 /** The cosine of the angle at the corner finder. Perspective skews it from a right angle. */
-const MOST_SKEW = 0.7;
+const MOST_SKEW = 0.85;
 const NEIGHBOURS = 9;
 
-function partnersOf(finder: Finder, finders: Finder[]): Finder[] {
-  const partners = finders.filter(other => {
-    const span = (2 * Math.hypot(other.x - finder.x, other.y - finder.y)) / (finder.unit + other.unit);
-    return (
-      other.polarity === finder.polarity &&
-      other.unit < MOST_UNIT_RATIO * finder.unit &&
-      finder.unit < MOST_UNIT_RATIO * other.unit &&
-      span > LEAST_SPAN &&
-      span < MOST_SPAN
-    );
-  });
-  // Data can look like a finder for a scanline or two, so a much-crossed finder counts as nearer.
-  const remoteness = (other: Finder): number => distance(finder, other) / Math.min(other.crossings, finder.crossings);
-  return partners.sort((a, b) => remoteness(a) - remoteness(b)).slice(0, NEIGHBOURS);
+function partnersOf({ x, y, unit, polarity, crossings }: Finder, finders: Finder[]): Finder[] {
+  const partners: { finder: Finder; remoteness: number }[] = [];
+  for (const finder of finders) {
+    if (finder.polarity !== polarity || finder.unit > MOST_UNIT_RATIO * unit || unit > MOST_UNIT_RATIO * finder.unit)
+      continue;
+    const gap = Math.sqrt((finder.x - x) * (finder.x - x) + (finder.y - y) * (finder.y - y));
+    const span = (2 * gap) / (finder.unit + unit);
+    // Data can look like a finder for a scanline or two, so a much-crossed finder counts as nearer.
+    if (span > LEAST_SPAN && span < MOST_SPAN)
+      partners.push({ finder, remoteness: gap / Math.min(finder.crossings, crossings) });
+  }
+  return partners
+    .sort((a, b) => a.remoteness - b.remoteness)
+    .slice(0, NEIGHBOURS)
+    .map(({ finder }) => finder);
 }
 
 /** The fourth corner if the code is flat on, and if the finders' sizes are due to perspective. */
@@ -67,7 +69,8 @@ export function triples(finders: Finder[]): Group[] {
         const span = (3 * Math.sqrt(width * height)) / (corner.unit + right.unit + below.unit);
         const unequal = Math.abs(Math.log(right.unit / corner.unit)) + Math.abs(Math.log(below.unit / corner.unit));
         const faint = 1 / Math.min(corner.crossings, right.crossings, below.crossings);
-        const placements = fourthCorners(corner, right, below).map((fourth): Quad => [corner, right, fourth, below]);
+        const placements = (): Quad[] =>
+          fourthCorners(corner, right, below).map((fourth): Quad => [corner, right, fourth, below]);
         groups.push({
           members: [corner, right, below],
           placements,
@@ -92,14 +95,15 @@ export function pairs(finders: Finder[]): Group[] {
       const middle = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
       const span = (2 * distance(a, b)) / (a.unit + b.unit);
       const oddness = Math.abs(Math.log(a.unit / b.unit)) + 2 / Math.min(a.crossings, b.crossings) + span / 200;
-      const onSide = [1, 0.85, 1.15].flatMap((depth): Quad[] => [
-        [a, b, turn(b, depth), turn(a, depth)],
-        [b, turn(b, depth), turn(a, depth), a],
-      ]);
+      const onSide = (): Quad[] =>
+        [1, 0.85, 1.15].flatMap((depth): Quad[] => [
+          [a, b, turn(b, depth), turn(a, depth)],
+          [b, turn(b, depth), turn(a, depth), a],
+        ]);
       groups.push({ members: [a, b], placements: onSide, span, oddness });
       groups.push({
         members: [a, b],
-        placements: [[turn(middle, -0.5), b, turn(middle, 0.5), a]],
+        placements: () => [[turn(middle, -0.5), b, turn(middle, 0.5), a]],
         span: span / Math.SQRT2,
         oddness,
       });

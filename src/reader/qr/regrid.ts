@@ -14,7 +14,8 @@ const PATCH_MARGIN = 7;
 const LIGHTING_MODULES = 5;
 /** Correlations with the finders and timing lines. Texture that is no QR code stays below them. */
 const LEAST_ROUGH_MATCH = 0.2;
-const LEAST_FITTED_MATCH = 0.48;
+const LEAST_FITTED_MATCH = 0.52;
+const CLEAR_MATCH = 0.85;
 const UNBEND_RADII = [3, 6];
 const OUTLINE_PATCH_SIDE = 240;
 const OUTLINE_MARGIN = 0.2;
@@ -31,6 +32,9 @@ function readGrid(engine: Engine, image: GreyImage, start: Grid): { symbol?: Dec
       size,
       polarity,
     );
+  // A flat, sharp code needs no more than its finders.
+  const early = start.score > CLEAR_MATCH ? readFlat(start) : undefined;
+  if (early) return { symbol: early, grid: start, sizeError: 0 };
   const points = symbolPoints(size, fixed);
   const grid = nudge(engine, image, points, sweepFourthCorner(engine, image, points, start), 4);
   let symbol = readFlat(grid);
@@ -57,11 +61,11 @@ export function regrid(search: Search, rough: Grid): boolean {
     nudge(engine, image, landmarkPoints(size), { size, anchors, polarity: rough.polarity, score: 0 }, 3);
   const first = fit(rough.size);
   if (first.score < LEAST_FITTED_MATCH) return false;
-  let { symbol, grid, sizeError } = readGrid(engine, image, first);
+  const attempt = readGrid(engine, image, first);
   // On a large or bent code the timing lines cannot tell neighbouring sizes apart, but the edges can be counted.
-  const counted = rough.size + sizeError;
-  if (!symbol && sizeError !== 0 && counted >= LEAST_SIZE && counted <= MOST_SIZE)
-    ({ symbol, grid, sizeError } = readGrid(engine, image, fit(counted)));
+  const counted = rough.size + attempt.sizeError;
+  const isMiscounted = !attempt.symbol && counted !== rough.size && counted >= LEAST_SIZE && counted <= MOST_SIZE;
+  const { symbol, grid } = isMiscounted ? readGrid(engine, image, fit(counted)) : attempt;
   return !!symbol && record(search, [placed(symbol, project(patch.toPicture, outlineOf(grid, 0)))]);
 }
 

@@ -21,15 +21,15 @@ export interface FinderEffort {
   groups: number;
   failures: number;
   withPairs: boolean;
+  leastCrossings: number;
 }
 
+export const USUAL_EFFORT: FinderEffort = { groups: 12, failures: 3, withPairs: true, leastCrossings: 3 };
+
 /** The group's best sizes and placements by a quick match, on the equalised level that suits its modules. */
-function gridsOf(
-  search: Search,
-  even: GreyImage[],
-  { members, placements, span }: Group,
-  points: ArrayBuffer[],
-): Grid[] {
+function gridsOf(search: Search, even: GreyImage[], group: Group, points: ArrayBuffer[]): Grid[] {
+  const { members, span } = group;
+  const placements = group.placements();
   const { unit, polarity } = members[0];
   const level = even.reduce((best, _, index) => (best < 0 || unit >= 2.5 * (1 << index) ? index : best), -1);
   const scaled = placements.map(anchors => scaleQuad(anchors, 1 / (1 << level)));
@@ -72,9 +72,11 @@ export function readByFinders(search: Search, first: number, last: number, effor
     even[level] = equalise(search.engine, search.pyramid[level], LIGHTING_RADIUS);
     addFinders(search.engine, even[level], level, all);
   }
-  all.sort((a, b) => b.crossings - a.crossings);
+  // A true finder is crossed about once for each pixel of its module, and texture that mimics one hardly twice.
+  const likely = all.filter(({ crossings, unit }) => crossings >= Math.min(effort.leastCrossings, unit / (2 << first)));
+  likely.sort((a, b) => b.crossings - a.crossings);
   const free = (): Finder[] =>
-    all
+    likely
       .slice(0, 2 * MOST_FINDERS)
       .filter(finder => !isTaken(search, finder))
       .slice(0, MOST_FINDERS);

@@ -2,7 +2,7 @@
 import { isTrusted } from '../bars/trust';
 import { decode, fromLevel, inPicture, LINEAR_FORMATS, MATRIX_FORMATS } from '../decode';
 import { centreOf, rectangle } from '../geometry';
-import { cutPatch, equalise } from '../pixels';
+import { cutPatch, equalise, invert } from '../pixels';
 import type { DecodeOptions } from '../ports';
 import { regridOutline } from '../qr/regrid';
 import { isTaken, record, type Search } from '../search';
@@ -32,6 +32,14 @@ export function readEqualised(search: Search, level: number): void {
       level,
     ),
   );
+}
+
+/** ZXing's own `tryInvert` leaves out the formats that are made of bars. */
+export function readInvertedBars(search: Search, level: number): void {
+  const symbols = decode(search.engine, invert(search.pyramid[level]), LINEAR_FORMATS.concat('PDF417'), {
+    tryRotate: true,
+  });
+  record(search, fromLevel(symbols.filter(isTrusted), level));
 }
 
 /** For a small picture whose modules are a pixel or two. */

@@ -8,6 +8,9 @@ export const sqlValue = (value: unknown): SqlValue =>
 /** A `$regex` that matches exactly this text. It is the only kind that the storage takes. */
 export const literalPattern = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
+/** Deleted records are gone from the table, so RxDB's own condition on them always holds. */
+const isStored = ([field]: [string, unknown]): boolean => field !== '_deleted';
+
 function column(field: string): string {
   if (!COLUMNS.some(name => name === field)) throw new Error(`Records cannot be queried by ${field}.`);
   return field;
@@ -22,8 +25,7 @@ function condition(field: string, operator: string, operand: unknown): [string, 
 
 /** The WHERE clause for the few Mango operators that History uses. */
 export function whereClause<Document>({ selector }: FilledMangoQuery<Document>): SqlCommand {
-  // Deleted records are gone from the table, so RxDB's own condition on them always holds.
-  const fields = Object.entries(selector).filter(([field]) => field !== '_deleted');
+  const fields = Object.entries(selector).filter(isStored);
   const conditions = fields.flatMap(([field, tests]) =>
     Object.entries(tests as object).map(([operator, operand]) => condition(field, operator, operand)),
   );
@@ -36,6 +38,7 @@ export function whereClause<Document>({ selector }: FilledMangoQuery<Document>):
 export function orderClause<Document>({ sort, limit, skip }: FilledMangoQuery<Document>): string {
   const order = sort
     .flatMap(part => Object.entries(part))
+    .filter(isStored)
     .map(([field, way]) => `${column(field)} ${way === 'desc' ? 'DESC' : 'ASC'}`);
   return `ORDER BY ${order.join(', ')} LIMIT ${Number(limit ?? -1)} OFFSET ${Number(skip)}`;
 }

@@ -31,7 +31,7 @@ $(OUT)/NitroModules:
 
 # React Native's runtime cannot make an ArrayBuffer from native memory, so a copy of it is taught to.
 $(OUT)/JSCRuntime.cpp: $(COMMON)/jsc/JSCRuntime.cpp | $(OUT)/NitroModules
-	sed '/JSCRuntime::createArrayBuffer/,/^}/s|throw .*|#include "../../test/native/host/createArrayBuffer.inc"|' $< > $@
+	sed '/JSCRuntime::createArrayBuffer/,/^}/s|throw .*|#include "../../test/native/host/createArrayBuffer.h"|' $< > $@
 
 $(OUT)/fuzz: test/native/host/fuzz.cpp $(KERNELS) $(wildcard $(MODULE)/kernels/*.h) | $(OUT)/NitroModules
 	$(CXX) -std=c++20 -O1 -g -fsanitize=fuzzer,address,undefined -fno-sanitize-recover=all -I$(MODULE)/kernels $(filter %.cpp,$^) -o $@

@@ -1,0 +1,33 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { asWebLink, parseAddress } from './address';
+
+test.each([
+  ['https://evil.example/@paypal.com', 'evil.example', 'evil.example'],
+  ['https://www.Shop.Example.CO.UK./', 'www.shop.example.co.uk.', 'example.co.uk'],
+  ['https://someone.github.io/', 'someone.github.io', 'someone.github.io'],
+  ['https://3232236564/', '192.168.4.20', '192.168.4.20'],
+])('%s has the host %s on the site %s', (link, host, site) => {
+  expect(parseAddress(link)).toMatchObject({ host, site });
+});
+
+test('a bare domain needs a real ending or four numbers', () => {
+  expect(['12.50', 'invoice.pdf', 'v1.2.3', 'co.uk', 'a b.com'].map(asWebLink)).toEqual([null, null, null, null, null]);
+  expect(['10.0.0.1:80', 'münchen.de?a'].map(asWebLink)).toEqual(['https://10.0.0.1:80', 'https://münchen.de?a']);
+});
+
+// The URL Standard's own cases are other people's data, so they are read where they lie.
+const CASES = process.env.URL_STANDARD_CASES ?? '../shared/data/url-standard';
+const read = (name: string) =>
+  JSON.parse(readFileSync(`${CASES}/${name}.json`, 'utf8')).filter((entry: unknown) => typeof entry === 'object');
+
+(existsSync(CASES) ? test : test.skip)("hosts agree with the URL Standard's cases", () => {
+  const absolute = read('urltestdata').filter(({ base }: { base: unknown }) => base === null);
+  for (const { input, failure, href, hostname } of absolute) {
+    const address = parseAddress(input);
+    expect([input, address?.href, address?.host]).toEqual(
+      failure ? [input, undefined, undefined] : [input, href, hostname],
+    );
+  }
+  for (const { input, output } of read('toascii'))
+    expect([input, parseAddress(`https://${input}/x`)?.host ?? null]).toEqual([input, output]);
+});

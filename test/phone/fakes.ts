@@ -1,0 +1,141 @@
+// Stand-ins for the native libraries, shaped by their types and documented errors. ZXing and SQLite are real.
+import type { SqlValue } from '../../src/platform/storage/port';
+import type { GreyImage } from '../../src/reader/ports';
+import { handOver as mockHandOver, phone as mockPhone } from './phone';
+
+const mockFile = (uri: string) => mockPhone.files.get(uri.replace('file://', ''));
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: () => mockPhone.pulses++ }));
+jest.mock('react-native-contacts', () => ({ openContactForm: (contact: object) => mockHandOver('contact', contact) }));
+jest.mock('react-native-share', () => ({ open: ({ url }: { url: string }) => mockHandOver('file', mockFile(url)) }));
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: ({ uri }: { uri: string }) => mockHandOver('view', String(mockFile(uri))),
+}));
+jest.mock('@react-native-clipboard/clipboard', () => ({
+  setString: (text: string) => (mockPhone.clipboard = text),
+  getString: async () => (mockPhone.clipboardReads++, mockPhone.clipboard),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: async () =>
+    mockPhone.picked ? { assets: [{ uri: `file://${mockPhone.picked}` }] } : { didCancel: true },
+}));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: {
+    saveAsset: (uri: string) =>
+      mockPhone.allowsAddingPhotos
+        ? mockHandOver('photo', mockFile(uri))
+        : Promise.reject({ code: 'E_PHOTO_LIBRARY_AUTH_DENIED' }),
+  },
+}));
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  DocumentDirectoryPath: '/documents',
+  TemporaryDirectoryPath: '/temporary',
+  mkdir: async () => undefined,
+  writeFile: async (path: string, content: string) => mockPhone.files.set(path, Buffer.from(content, 'base64')),
+  read: async (uri: string, length: number) => (mockFile(uri) as Buffer).subarray(0, length).toString('base64'),
+  pickFile: async () => (mockPhone.picked ? [`file://${mockPhone.picked}`] : []),
+  readDir: async (folder: string) =>
+    [...mockPhone.files.keys()]
+      .filter(path => path.startsWith(`${folder}/`))
+      .map(path => ({ path, name: path.slice(folder.length + 1) })),
+  unlink: async (gone: string) =>
+    mockPhone.files.forEach((_, path) => path.startsWith(gone) && mockPhone.files.delete(path)),
+}));
+
+jest.mock('@op-engineering/op-sqlite', () => ({
+  open() {
+    const sql = require('../core/sqlite').openSql(':memory:');
+    return {
+      execute: async (query: string, parameters?: SqlValue[]) => ({ rows: await sql.query(query, parameters) }),
+      executeBatch: (commands: [string, SqlValue[]?][]) =>
+        mockPhone.isDiskFull
+          ? Promise.reject(new Error('database or disk is full'))
+          : sql.transact(commands.map(([query, parameters = []]) => [query, parameters])),
+    };
+  },
+  Storage: class {
+    getItemSync = (key: string) => mockPhone.settings.get(key);
+    setItemSync = (key: string, value: string) => mockPhone.settings.set(key, value);
+  },
+}));
+
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets/src/mock'),
+  runOnRuntimeAsync: async (_: unknown, worklet: () => unknown) => worklet(),
+  createSynchronizable: (value: unknown) => ({ getDirty: () => value, setBlocking: (next: unknown) => (value = next) }),
+}));
+
+jest.mock('react-native-nitro-modules', () => {
+  const {
+    BINARIZERS,
+    ZXING_FORMATS,
+  }: typeof import('../../src/platform/codec/zxingNames') = require('../../src/platform/codec/zxingNames');
+  const objects = {
+    PixelKernels: new Proxy({}, { get: (_, name) => mockPhone.engine?.kernels[name as 'halve'] }),
+    PictureLoader: {
+      countPixels: (uri: string) => (mockFile(uri) as GreyImage).pixels.byteLength,
+      load(uri: string) {
+        const { pixels, width, height } = mockFile(uri) as GreyImage;
+        return {
+          pixels: Uint32Array.from(new Uint8Array(pixels), grey => 0xff000000 + grey * 0x010101).buffer,
+          width,
+          height,
+        };
+      },
+    },
+    Decoder: {
+      decode(
+        pixels: ArrayBuffer,
+        width: number,
+        height: number,
+        stride: number,
+        options: { formats: number[]; binarizer: number },
+      ) {
+        const formats = ZXING_FORMATS.filter(({ id }) => options.formats.includes(id)).map(({ format }) => format);
+        const symbols = mockPhone.engine.decoder.decode({ pixels, width, height, stride }, {
+          ...options,
+          formats,
+          binarizer: BINARIZERS[options.binarizer],
+        } as never);
+        return symbols.map(symbol => ({
+          ...symbol,
+          format: ZXING_FORMATS.find(({ format }) => format === symbol.format)?.id,
+          corners: symbol.corners.flatMap(({ x, y }) => [x, y]),
+        }));
+      },
+    },
+  };
+  return { NitroModules: { createHybridObject: (name: keyof typeof objects) => objects[name] } };
+});
+
+jest.mock('react-native-vision-camera', () => {
+  const { useEffect } = require('react');
+  const device = () => (mockPhone.hasCamera ? { hasTorch: true } : undefined);
+  return {
+    CommonResolutions: {},
+    useCameraDevice: device,
+    getDefaultCameraDevice: async () => device(),
+    useFrameOutput: (options: object) => options,
+    VisionCamera: {
+      get cameraPermissionStatus() {
+        return mockPhone.permission;
+      },
+      async requestCameraPermission() {
+        mockPhone.prompts++;
+        // After a first denial Android still says that it has not been asked.
+        const denied = require('react-native').Platform.OS === 'android' ? 'not-determined' : 'denied';
+        mockPhone.permission = mockPhone.allowsCamera ? 'authorized' : denied;
+        return mockPhone.allowsCamera;
+      },
+    },
+    Camera(props: NonNullable<typeof mockPhone.camera> & { onStarted(): void; onStopped(): void }) {
+      useEffect(() => ((mockPhone.camera = props), () => (mockPhone.camera = null)));
+      useEffect(() => (props.isActive ? props.onStarted() : props.onStopped()), [props.isActive]);
+      return null;
+    },
+  };
+});
