@@ -26,7 +26,7 @@ function layer(folder, forbidden, climb = '(\\.\\./)+') {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', '.cache', 'android', 'ios', '**/nitrogen']),
+  globalIgnores(['dist', '.cache', 'android', 'ios', '**/nitrogen', '**/generated']),
   js.configs.recommended,
   tseslint.configs.strict,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },

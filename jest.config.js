@@ -2,7 +2,7 @@ const ES_MODULES = [
   '@exodus',
   '@noble',
   '@scure',
-  'bwip-js',
+
   'fast-png',
   'iobuffer',
   'uuid',
@@ -31,7 +31,6 @@ const core = {
   transformIgnorePatterns: transformOnly(ES_MODULES),
   // Without this, every Math call in a pixel loop crosses the sandbox's global proxy.
   sandboxInjectedGlobals: ['Math'],
-  moduleNameMapper: { '^bwip-js/generic$': '<rootDir>/node_modules/bwip-js/dist/bwip-js-gen.mjs' },
   setupFiles: ['<rootDir>/test/core/setup.ts'],
 };
 
@@ -43,7 +42,6 @@ const phone = platform => ({
   roots: ['<rootDir>/src', '<rootDir>/test/phone'],
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
-  moduleNameMapper: core.moduleNameMapper,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: transformOnly([...ES_MODULES, ...REACT_NATIVE_SOURCES]),
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],

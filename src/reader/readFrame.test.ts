@@ -38,3 +38,8 @@ test('a tiny code and a blurred barcode are read within ten frames', async () =>
   expect((await film(Array(10).fill(await frame(qrPng('tiny', 2))))).flat()).toContain('tiny');
   expect((await film(Array(10).fill(blurred))).flat()).toContain(SAMPLES.EAN13[1]);
 });
+
+test('a clear code is read at once, whichever stage has its turn', async () => {
+  const frames = await film(Array(10).fill(await frame(qrPng('any turn', 12))));
+  expect(frames).toEqual(Array(10).fill(['any turn']));
+});

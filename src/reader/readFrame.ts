@@ -1,26 +1,28 @@
 'worklet';
 import type { Code } from '../domain/code';
 import { isLinear } from './decode';
+import type { Blob } from './locate';
 import { levelWithin } from './pixels';
 import type { Engine, GreyImage } from './ports';
 import { surveyStages } from './readPhoto';
 import { newSearch, type Search } from './search';
 import { findBlobs, readBlobs } from './stages/byBlobs';
 import { readByFinders } from './stages/byFinders';
-import { readEqualised, readFailures, readInvertedBars, readLevel } from './stages/wholePicture';
+import { readFailures, readInvertedBars, readLevel } from './stages/wholePicture';
 import { toCodes } from './toCodes';
 
 /** What the camera's reader remembers between frames. It is plain data, so that a worklet runtime can own it. */
 export interface CameraReader {
   frame: number;
   /** The barcodes of the last few frames. A barcode is reported only when two frames agree. */
-  sightings: { text: string; frame: number }[];
+  sightings: { text: string; frame: number; turn: number }[];
 }
 
 const GLANCE_SIDE = 300;
 const WORKING_SIDE = 600;
 /** The costly stages take turns, one a frame, so each comes round in this many frames. */
 const CYCLE = 10;
+const NEIGHBOUR_STAGES = 3;
 const LIGHT_EFFORT = { groups: 4, failures: 1, withPairs: false, leastCrossings: 3 };
 const DEEP_EFFORT = { groups: 12, failures: 2, withPairs: true, leastCrossings: 3 };
 
@@ -28,24 +30,29 @@ export function newCameraReader(): CameraReader {
   return { frame: 0, sightings: [] };
 }
 
-function searchFrame(search: Search, turn: number, expectsBars: boolean): void {
+function searchFrame(search: Search, turn: number): void {
   const { pyramid } = search;
   const working = levelWithin(pyramid, WORKING_SIDE);
-  const blobs = findBlobs(search, working, working + 2);
+  const glance = levelWithin(pyramid, GLANCE_SIDE);
+  const blobs = findBlobs(search, turn % 2 === 0 ? working : glance, working + 2);
+  const ofKind = (wanted: Blob['kind']): Blob[] => blobs.filter(({ kind }) => kind === wanted);
   readBlobs(search, blobs, 1, false);
-  if (turn !== 2 && turn !== 6)
-    readByFinders(search, levelWithin(pyramid, turn === 0 ? WORKING_SIDE : GLANCE_SIDE), working + 2, LIGHT_EFFORT);
+  if (search.found.length === 0 && turn !== 0) readByFinders(search, glance, glance, LIGHT_EFFORT);
   if (search.found.length > 0) return;
-  if (turn === 1 || turn === 4 || expectsBars) readBlobs(search, blobs, 2, true);
-  if (turn === 2) readByFinders(search, 0, working + 2, DEEP_EFFORT);
-  if (turn === 3 || turn === 7)
-    readLevel(search, turn === 3 ? working : levelWithin(pyramid, GLANCE_SIDE), {
-      tryRotate: true,
-      tryInvert: turn === 7,
-    });
-  if (turn === 5) readBlobs(search, blobs, 4, false);
-  if (turn === 6) readEqualised(search, levelWithin(pyramid, GLANCE_SIDE));
-  if (turn === 8 || expectsBars) readInvertedBars(search, working);
+
+  const turns = [
+    () => readByFinders(search, working, working + 2, LIGHT_EFFORT),
+    () => readLevel(search, glance, { tryRotate: true, tryInvert: true }),
+    () => readBlobs(search, ofKind('bars'), 2, true),
+    () => readByFinders(search, glance, glance + 1, DEEP_EFFORT),
+    () => readByFinders(search, 0, working, DEEP_EFFORT),
+    () => readLevel(search, working, {}),
+    () => readBlobs(search, ofKind('matrix'), 1, true),
+    () => readBlobs(search, ofKind('bars'), 1, true),
+    () => readBlobs(search, ofKind('matrix').slice(1), 2, false),
+    () => readInvertedBars(search, working),
+  ];
+  turns[turn]();
   readFailures(search, 1);
 }
 
@@ -53,19 +60,19 @@ function searchFrame(search: Search, turn: number, expectsBars: boolean): void {
 export function readFrame(engine: Engine, reader: CameraReader, frame: GreyImage): Code[] {
   const search = newSearch(engine, frame, () => false);
   const { frame: now, sightings } = reader;
-  const latest = sightings.length > 0 && sightings[sightings.length - 1].frame === now - 1;
-  searchFrame(search, now % CYCLE, latest);
+  const last = sightings[sightings.length - 1];
+  const isConfirming = last !== undefined && last.frame === now - 1;
+  // The stage that saw a barcode gets the next frame too, to confirm it.
+  const turn = isConfirming ? last.turn : now % CYCLE;
+  searchFrame(search, turn);
   // Before anything is reported, look properly for its neighbours: the user must get to choose.
-  if (search.found.length > 0 || latest)
-    surveyStages(search)
-      .slice(0, search.found.length > 0 ? 3 : undefined)
-      .forEach(stage => stage());
+  if (search.found.length > 0) for (const stage of surveyStages(search).slice(0, NEIGHBOUR_STAGES)) stage();
 
   const bars = search.found.filter(isLinear);
   const isConfirmed = bars.every(({ text }) => sightings.some(seen => seen.text === text));
   reader.sightings = sightings
     .filter(seen => now - seen.frame < CYCLE)
-    .concat(bars.map(({ text }) => ({ text, frame: now })));
+    .concat(bars.map(({ text }) => ({ text, frame: now, turn })));
   reader.frame++;
   return isConfirmed ? toCodes(search.found) : [];
 }

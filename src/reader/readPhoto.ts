@@ -37,6 +37,8 @@ const GLANCE_SIDE = 400;
 const LOCATOR_SIDE = 1100;
 const FINDER_SIDE = 1100;
 const DETAIL_SIDE = 3200;
+/** Equalising a larger level would take more memory than a phone can spare. */
+const FINEST_SIDE = 4800;
 const SMALL_PICTURE_SIDE = 700;
 const LEAST_SIDE = 8;
 
@@ -96,7 +98,7 @@ function rescueStages(search: Search, picture: Picture): (() => void)[] {
   return [
     () => readLevel(search, detail, { tryRotate: true, tryInvert: true, tryDownscale: true }),
     () => readFailures(search, 3),
-    () => readByFinders(search, levelWithin(pyramid, 2 * DETAIL_SIDE), Infinity, GREAT_EFFORT),
+    () => readByFinders(search, levelWithin(pyramid, FINEST_SIDE), Infinity, GREAT_EFFORT),
     () => readInvertedBars(search, levelWithin(pyramid, LOCATOR_SIDE)),
     readFaint,
     () => readCloseUps(search, findBlobs(search, levelWithin(pyramid, FINDER_SIDE), Infinity), 6),
@@ -112,7 +114,8 @@ function rescueStages(search: Search, picture: Picture): (() => void)[] {
 
 /** Where a code was barely large enough to be seen, its neighbours may not have been. */
 function lookCloser(search: Search): void {
-  for (let level = levelWithin(search.pyramid, FINDER_SIDE); level > 0 && !search.shouldStop(); level--) {
+  const finest = levelWithin(search.pyramid, FINEST_SIDE);
+  for (let level = levelWithin(search.pyramid, FINDER_SIDE); level > finest && !search.shouldStop(); level--) {
     const small = search.found.filter(
       ({ format, corners }) => format === 'QR' && sidesOf(corners).width < SMALL_CODE_SIDE << level,
     );

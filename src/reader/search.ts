@@ -11,11 +11,13 @@ export interface Search {
   found: Decoded[];
   /** Where ZXing saw a QR code and could not read it. */
   failures: Quad[];
+  /** The centres of the grids that have been fitted. Later stages keep finding the same unreadable code. */
+  tried: (Point & { size: number })[];
   shouldStop(): boolean;
 }
 
 export function newSearch(engine: Engine, image: GreyImage, shouldStop: () => boolean): Search {
-  return { engine, pyramid: pyramidOf(engine, image), found: [], failures: [], shouldStop };
+  return { engine, pyramid: pyramidOf(engine, image), found: [], failures: [], tried: [], shouldStop };
 }
 
 /** A scanline says little about how tall its barcode is, so it claims at least this share of its length as height. */

@@ -3,7 +3,7 @@ import type { SqlValue } from '../../src/platform/storage/port';
 import type { GreyImage } from '../../src/reader/ports';
 import { handOver as mockHandOver, phone as mockPhone } from './phone';
 
-const mockFile = (uri: string) => mockPhone.files.get(uri.replace('file://', ''));
+const mockFile = (uri: string) => mockPhone.files.get(decodeURI(uri.replace('file://', '')));
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import './fakes';
 import { configure } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, Share } from 'react-native';
 import { loadEngine } from '../../src/cli/loadEngine';
 import { openHistory } from '../../src/state/history/open';
 import { handOver, phone, resetPhone } from './phone';
@@ -26,6 +26,14 @@ beforeAll(async () => void (phone.engine = await loadEngine()));
 
 beforeEach(async () => {
   resetPhone();
+  jest.mocked(Linking.addEventListener).mockClear();
+  // The last Android on which adding a photo needs a permission.
+  if (Platform.OS === 'android') {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
+    jest
+      .spyOn(PermissionsAndroid, 'request')
+      .mockImplementation(async () => (phone.allowsAddingPhotos ? 'granted' : 'denied'));
+  }
   jest.spyOn(Linking, 'openURL').mockImplementation(url => handOver('link', url));
   jest.spyOn(Linking, 'openSettings').mockImplementation(() => handOver('settings', null));
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);

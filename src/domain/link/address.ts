@@ -25,8 +25,7 @@ export function registered(name: string): { site: string; ending: string } | nul
     : null;
 }
 
-/** The one parser for every address, on every platform. Null when the URL Standard rejects the text. */
-export function parseAddress(text: string): Address | null {
+function parse(text: string): Address | null {
   const url = basicURLParse(text);
   if (!url) return null;
   const host = url.host === null ? '' : serializeHost(url.host);
@@ -46,6 +45,15 @@ export function parseAddress(text: string): Address | null {
     path: serializePath(url),
     query: url.query ?? '',
   };
+}
+
+/** Typing a payload and checking its link parse the same text, and parsing is most of a check's time. */
+let last: { text: string; address: Address | null } | undefined;
+
+/** The one parser for every address, on every platform. Null when the URL Standard rejects the text. */
+export function parseAddress(text: string): Address | null {
+  if (last?.text !== text) last = { text, address: parse(text) };
+  return last.address;
 }
 
 /** A bare domain needs a real ending or four numbers, so that `12.50` and `invoice.pdf` stay text. */

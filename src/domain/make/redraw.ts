@@ -1,10 +1,10 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import bwip from 'bwip-js/generic';
 import type { Code } from '../code';
 import { bytesOf, hasEci } from '../payload/characterSets';
 import { isMarkedGs1 } from '../payload/product';
+import { raw } from './generated/bwip';
 import { withQuietZone, type Matrix } from './matrix';
-import { ENCODERS } from './redrawable';
+import { ENCODERS, FULL_ASCII_CODE39 } from './redrawable';
 
 /** ECI numbers by character set. A record keeps no number, so we take the first set that gives its text. */
 const ECI_NUMBERS = Object.entries({
@@ -52,9 +52,9 @@ export function redraw(code: Code): Matrix {
   const encoder = ENCODERS[code.format];
   if (!encoder) throw new Error(`${code.format} cannot be drawn.`);
   const takesMarks = !/^(?:EAN|UPC|ITF|CODE39)/.test(code.format);
-  const name = code.format === 'CODE39' && /[^A-Z0-9 $%+./-]/.test(code.text) ? 'code39ext' : encoder;
+  const name = code.format === 'CODE39' && /[^A-Z0-9 $%+./-]/.test(code.text) ? FULL_ASCII_CODE39 : encoder;
   const options = { bcid: name, text: takesMarks ? marked(code) : code.text, binarytext: true, parsefnc: takesMarks };
-  const [symbol] = bwip.raw(options);
+  const [symbol] = raw(options);
   if ('sbs' in symbol) return fromBars(symbol.sbs);
   const { pixs, pixx } = symbol;
   const rowHeight = symbol.pixy / (pixs.length / pixx);

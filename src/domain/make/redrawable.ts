@@ -14,3 +14,5 @@ export const ENCODERS: Partial<Record<Format, string>> = {
   AZTEC: 'azteccode',
   PDF417: 'pdf417',
 };
+
+export const FULL_ASCII_CODE39 = 'code39ext';

@@ -44,8 +44,7 @@ export function useCameraCodes(active: boolean): (codes: Code[]) => void {
     listening.current = true;
   }
 
-  async function capture(codes: Code[]): Promise<void> {
-    const texts = codes.map(code => code.text);
+  async function capture(codes: Code[], texts: string[]): Promise<void> {
     listening.current = false;
     vibrate();
     const scans = await examine(codes, 'camera');
@@ -62,21 +61,24 @@ export function useCameraCodes(active: boolean): (codes: Code[]) => void {
     showScans(scans);
   }
 
+  function join(inView: Code[]): Code[] {
+    const codes = joinParts(inView, parts.current);
+    const lone = codes.filter(code => code.part);
+    // Many encoders give every sequence the same id, so a finished one must not lend its parts to the next.
+    const isFinished = lone.length < inView.filter(code => code.part).length;
+    parts.current = isFinished ? lone : distinctCodes([...lone, ...parts.current]).slice(0, MOST_PARTS);
+    return distinctCodes(codes);
+  }
+
   return inView => {
     if (!active || !listening.current) return;
-    const codes = distinctCodes(joinParts(inView, parts.current));
-    parts.current = distinctCodes([...inView.filter(code => code.part), ...parts.current]).slice(0, MOST_PARTS);
     const { batch } = store.getState().scan;
+    const texts = inView.map(code => code.text);
     if (batch) {
-      const fresh = codes.filter(code => !batch.some(scan => scan.code.text === code.text));
+      const fresh = join(inView).filter(code => !code.part && !batch.some(scan => scan.code.text === code.text));
       if (fresh.length > 0) void addToBatch(fresh);
-    } else if (
-      !guard.ignores(
-        codes.map(code => code.text),
-        Date.now(),
-      )
-    ) {
-      void capture(codes);
+    } else if (!guard.ignores(texts, Date.now())) {
+      void capture(join(inView), texts);
     }
   };
 }

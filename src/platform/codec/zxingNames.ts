@@ -15,9 +15,10 @@ const asked = (format: Format, name: string, id: number): ZxingFormat => ({ form
 const variant = (format: Format, name: string, id: number): ZxingFormat => ({ format, name, id, isAsked: false });
 
 export const ZXING_FORMATS: ZxingFormat[] = [
-  variant('QR', 'QRCode', 0x2051),
-  asked('QR', 'QRCodeModel1', 0x3151),
-  asked('QR', 'QRCodeModel2', 0x3251),
+  // Asked for by model, ZXing 3.1.1 reads no pure symbol.
+  asked('QR', 'QRCode', 0x2051),
+  variant('QR', 'QRCodeModel1', 0x3151),
+  variant('QR', 'QRCodeModel2', 0x3251),
   asked('MICROQR', 'MicroQRCode', 0x6d51),
   asked('RMQR', 'RMQRCode', 0x7251),
   asked('DATAMATRIX', 'DataMatrix', 0x2064),

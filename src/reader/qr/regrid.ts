@@ -1,6 +1,6 @@
 'worklet';
 import { placed } from '../decode';
-import { grow, mapQuad, project, rectangle, sidesOf } from '../geometry';
+import { centreOf, distance, grow, mapQuad, project, rectangle, sidesOf } from '../geometry';
 import { cutPatch, equalise, warp } from '../pixels';
 import type { Decoded, Engine, GreyImage, Quad } from '../ports';
 import { record, type Search } from '../search';
@@ -15,6 +15,7 @@ const LIGHTING_MODULES = 5;
 /** Correlations with the finders and timing lines. Texture that is no QR code stays below them. */
 const LEAST_ROUGH_MATCH = 0.2;
 const LEAST_FITTED_MATCH = 0.52;
+const MOST_TRIES = 3;
 const CLEAR_MATCH = 0.85;
 const UNBEND_RADII = [3, 6];
 const OUTLINE_PATCH_SIDE = 240;
@@ -51,6 +52,12 @@ function readGrid(engine: Engine, image: GreyImage, start: Grid): { symbol?: Dec
 /** Fits a rough grid to the picture and reads it. Tells whether that worked. */
 export function regrid(search: Search, rough: Grid): boolean {
   const { engine } = search;
+  const { x, y } = centreOf(rough.anchors);
+  const reach = sidesOf(rough.anchors).width / 4;
+  if (search.tried.filter(grid => grid.size === rough.size && distance(grid, { x, y }) < reach).length >= MOST_TRIES)
+    return false;
+  search.tried.push({ x, y, size: rough.size });
+
   const side = (rough.size + 2 * PATCH_MARGIN) * PATCH_PIXELS_A_MODULE;
   const patch = cutPatch(engine, search.pyramid, outlineOf(rough, PATCH_MARGIN), side, side);
   const image = equalise(engine, patch.image, LIGHTING_MODULES * PATCH_PIXELS_A_MODULE);

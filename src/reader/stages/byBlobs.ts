@@ -27,13 +27,13 @@ function readMatrix(search: Search, { outline }: Blob, isDeep: boolean): boolean
   const { width, height } = sidesOf(area);
   const scale = Math.min(
     isDeep ? MOST_ENLARGEMENT : 1,
-    MOST_PATCH_SIDE / Math.sqrt(width * height) / (isDeep ? 1 : 1.4),
+    MOST_PATCH_SIDE / Math.sqrt(width * height) / (isDeep ? 1 : 1.6),
   );
   const { image, toPicture } = cutPatch(engine, search.pyramid, area, width * scale, height * scale);
   if (!isDeep)
     return record(
       search,
-      inPicture(decode(engine, image, MATRIX_FORMATS, { tryInvert: true, tryRotate: true }), toPicture),
+      inPicture(decode(engine, image, MATRIX_FORMATS, { tryHarder: false, tryRotate: true }), toPicture),
     );
   const even = equalise(engine, image, Math.min(image.width, image.height) / 12);
   const options = { tryRotate: true, tryInvert: true, binarizer: 'FixedThreshold' } as const;
