@@ -26,24 +26,32 @@ const LEAST_GRID_AGREEMENT = 0.22;
 /** The cosine of the doubled angle by which a cell may differ from the bars that it joins. */
 const LEAST_PARALLEL = 0.75;
 const LEAST_CELLS = 9;
+const MOST_SAMPLED_CELLS = 300;
+const STRAY_SHARE = 0.02;
+/** Cells start one pixel in from the edge. */
+const CELL_CENTRE = 0.625;
 
-function classify(cells: Float32Array, count: number): Uint8Array {
+/** Each cell's kind, and the cells that have one. */
+function classify(cells: Float32Array, count: number): { kinds: Uint8Array; seeds: number[] } {
   const kinds = new Uint8Array(count);
+  const seeds: number[] = [];
+  const [barShare, matrixShare, gridShare] = [
+    LEAST_BAR_AGREEMENT ** 2,
+    MOST_MATRIX_AGREEMENT ** 2,
+    LEAST_GRID_AGREEMENT ** 2,
+  ];
   for (let cell = 0, at = 0; cell < count; cell++, at += MEASURES) {
     const strength = cells[at];
     if (strength < LEAST_BAR_STRENGTH) continue;
-    const square = strength * strength;
-    const doubled = (cells[at + 1] * cells[at + 1] + cells[at + 2] * cells[at + 2]) / square;
-    const quadrupled = (cells[at + 3] * cells[at + 3] + cells[at + 4] * cells[at + 4]) / square;
-    if (doubled > LEAST_BAR_AGREEMENT * LEAST_BAR_AGREEMENT) kinds[cell] = BARS;
-    else if (
-      strength > LEAST_MATRIX_STRENGTH &&
-      doubled < MOST_MATRIX_AGREEMENT * MOST_MATRIX_AGREEMENT &&
-      quadrupled > LEAST_GRID_AGREEMENT * LEAST_GRID_AGREEMENT
-    )
+    const doubled = (cells[at + 1] * cells[at + 1] + cells[at + 2] * cells[at + 2]) / (strength * strength);
+    if (doubled > barShare) kinds[cell] = BARS;
+    else if (doubled > matrixShare || strength < LEAST_MATRIX_STRENGTH) continue;
+    else if (cells[at + 3] * cells[at + 3] + cells[at + 4] * cells[at + 4] > gridShare * strength * strength)
       kinds[cell] = MATRIX;
+    else continue;
+    seeds.push(cell);
   }
-  return kinds;
+  return { kinds, seeds };
 }
 
 /** Takes the connected cells of one kind out of `kinds`, and sums their two angle measures. */
@@ -55,6 +63,7 @@ function flood(
 ): { members: number[]; cos: number; sin: number } {
   const kind = kinds[seed];
   const measure = kind === BARS ? 1 : 3;
+  const steps = [-columns, columns, -1, 1];
   const members = [seed];
   let cos = 0;
   let sin = 0;
@@ -64,12 +73,13 @@ function flood(
     cos += cells[cell * MEASURES + measure];
     sin += cells[cell * MEASURES + measure + 1];
     for (let way = 0; way < 4; way++) {
-      const near = way === 0 ? cell - columns : way === 1 ? cell + columns : way === 2 ? cell - 1 : cell + 1;
-      if (kinds[near] !== kind || (way > 1 && Math.abs((near % columns) - (cell % columns)) > 1)) continue;
+      const near = cell + steps[way];
+      // A step to the left from the first column, or to the right into it, would wrap round.
+      if (kinds[near] !== kind || (way > 1 && (way === 2 ? cell : near) % columns === 0)) continue;
       const at = near * MEASURES;
       if (
         kind === BARS &&
-        cos * cells[at + 1] + sin * cells[at + 2] < LEAST_PARALLEL * cells[at] * Math.hypot(cos, sin)
+        cos * cells[at + 1] + sin * cells[at + 2] < LEAST_PARALLEL * cells[at] * Math.sqrt(cos * cos + sin * sin)
       )
         continue;
       kinds[near] = NONE;
@@ -83,18 +93,20 @@ function flood(
 function enclose(members: number[], columns: number, angle: number): Quad {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
-  const along = new Float32Array(members.length);
-  const across = new Float32Array(members.length);
-  for (let index = 0; index < members.length; index++) {
-    const x = (members[index] % columns) + 0.625;
-    const y = Math.floor(members[index] / columns) + 0.625;
+  const count = Math.min(members.length, MOST_SAMPLED_CELLS);
+  const along = new Float32Array(count);
+  const across = new Float32Array(count);
+  for (let index = 0; index < count; index++) {
+    const cell = members[((index * members.length) / count) | 0];
+    const x = (cell % columns) + CELL_CENTRE;
+    const y = ((cell / columns) | 0) + CELL_CENTRE;
     along[index] = x * cos + y * sin;
     across[index] = y * cos - x * sin;
   }
   along.sort();
   across.sort();
-  const first = Math.floor(members.length / 50);
-  const last = members.length - 1 - first;
+  const first = Math.floor(count * STRAY_SHARE);
+  const last = count - 1 - first;
   const box = rectangle(along[first] - 0.5, across[first] - 0.5, along[last] + 0.5, across[last] + 0.5);
   return mapQuad(box, ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos }));
 }
@@ -107,10 +119,10 @@ export function locate({ kernels }: Engine, pyramid: Pyramid, level: number): Bl
   if (columns < 1 || count < LEAST_CELLS) return [];
   const cells = new Float32Array(2 * MEASURES * count);
   accepted(kernels.measureCells(pixels, width, height, stride, cells.buffer));
-  const kinds = classify(cells, count);
+  const { kinds, seeds } = classify(cells, count);
   const scale = CELL << level;
   const blobs: Blob[] = [];
-  for (let seed = 0; seed < count; seed++) {
+  for (const seed of seeds) {
     if (kinds[seed] === NONE) continue;
     const isBars = kinds[seed] === BARS;
     const { members, cos, sin } = flood(kinds, cells, columns, seed);

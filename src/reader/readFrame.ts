@@ -22,6 +22,7 @@ const GLANCE_SIDE = 300;
 const WORKING_SIDE = 600;
 /** The costly stages take turns, one a frame, so each comes round in this many frames. */
 const CYCLE = 10;
+const FINE_BLOB_TURNS = [0, 2, 6, 8];
 const NEIGHBOUR_STAGES = 3;
 const LIGHT_EFFORT = { groups: 4, failures: 1, withPairs: false, leastCrossings: 3 };
 const DEEP_EFFORT = { groups: 12, failures: 2, withPairs: true, leastCrossings: 3 };
@@ -34,7 +35,7 @@ function searchFrame(search: Search, turn: number): void {
   const { pyramid } = search;
   const working = levelWithin(pyramid, WORKING_SIDE);
   const glance = levelWithin(pyramid, GLANCE_SIDE);
-  const blobs = findBlobs(search, turn % 2 === 0 ? working : glance, working + 2);
+  const blobs = findBlobs(search, FINE_BLOB_TURNS.includes(turn) ? working : glance, working + 2);
   const ofKind = (wanted: Blob['kind']): Blob[] => blobs.filter(({ kind }) => kind === wanted);
   readBlobs(search, blobs, 1, false);
   if (search.found.length === 0 && turn !== 0) readByFinders(search, glance, glance, LIGHT_EFFORT);
@@ -50,7 +51,7 @@ function searchFrame(search: Search, turn: number): void {
     () => readBlobs(search, ofKind('matrix'), 1, true),
     () => readBlobs(search, ofKind('bars'), 1, true),
     () => readBlobs(search, ofKind('matrix').slice(1), 2, false),
-    () => readInvertedBars(search, working),
+    () => readInvertedBars(search, glance),
   ];
   turns[turn]();
   readFailures(search, 1);

@@ -17,7 +17,7 @@ const MOST_WRAPPERS = 6;
 /** The longest name that DNS can look up. A longer one leads nowhere. */
 const MOST_HOST_LENGTH = 254;
 
-export function verdictOf(findings: Finding[]): Verdict {
+function verdictOf(findings: Finding[]): Verdict {
   const weights = findings.map(({ code }) => FINDING_WEIGHTS[code]);
   if (weights.includes('danger') || weights.filter(weight => weight === 'counted').length >= 2) return 'danger';
   return weights.length > 0 ? 'caution' : 'safe';

@@ -13,7 +13,7 @@ function fixedLength(prefix: number): number | undefined {
 }
 
 /** Splits a GS1 string into elements, each with its identifier in front. Empty when it is not one. */
-export function gs1Elements(text: string): string[] {
+function gs1Elements(text: string): string[] {
   const elements: string[] = [];
   const plain = text.replace(/^\][A-Za-z]\d/, '');
   for (const run of plain.startsWith('(')

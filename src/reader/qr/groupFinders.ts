@@ -50,64 +50,56 @@ function fourthCorners(corner: Finder, right: Finder, below: Finder): Point[] {
   });
 }
 
-export function triples(finders: Finder[]): Group[] {
-  const groups: Group[] = [];
-  for (const corner of finders) {
-    const partners = partnersOf(corner, finders);
-    for (const right of partners) {
-      for (const below of partners) {
-        const ax = right.x - corner.x;
-        const ay = right.y - corner.y;
-        const bx = below.x - corner.x;
-        const by = below.y - corner.y;
-        if (ax * by - ay * bx <= 0) continue;
-        const width = Math.hypot(ax, ay);
-        const height = Math.hypot(bx, by);
-        const skew = Math.abs(ax * bx + ay * by) / (width * height);
-        const stretch = Math.abs(Math.log(width / height));
-        if (skew > MOST_SKEW || stretch > Math.log(MOST_SIDE_RATIO)) continue;
-        const span = (3 * Math.sqrt(width * height)) / (corner.unit + right.unit + below.unit);
-        const unequal = Math.abs(Math.log(right.unit / corner.unit)) + Math.abs(Math.log(below.unit / corner.unit));
-        const faint = 1 / Math.min(corner.crossings, right.crossings, below.crossings);
-        const placements = (): Quad[] =>
-          fourthCorners(corner, right, below).map((fourth): Quad => [corner, right, fourth, below]);
-        groups.push({
-          members: [corner, right, below],
-          placements,
-          span,
-          oddness: skew + stretch + unequal + faint + span / 400,
-        });
-      }
-    }
-  }
-  return groups.sort((a, b) => a.oddness - b.oddness);
+/** Null unless the three turn clockwise and could be the corners of a square. */
+function triple(corner: Finder, right: Finder, below: Finder): Group | null {
+  const ax = right.x - corner.x;
+  const ay = right.y - corner.y;
+  const bx = below.x - corner.x;
+  const by = below.y - corner.y;
+  if (ax * by - ay * bx <= 0) return null;
+  const width = Math.sqrt(ax * ax + ay * ay);
+  const height = Math.sqrt(bx * bx + by * by);
+  const skew = Math.abs(ax * bx + ay * by) / (width * height);
+  const stretch = Math.abs(Math.log(width / height));
+  if (skew > MOST_SKEW || stretch > Math.log(MOST_SIDE_RATIO)) return null;
+  const span = (3 * Math.sqrt(width * height)) / (corner.unit + right.unit + below.unit);
+  const unequal = Math.abs(Math.log(right.unit / corner.unit)) + Math.abs(Math.log(below.unit / corner.unit));
+  const faint = 1 / Math.min(corner.crossings, right.crossings, below.crossings);
+  const placements = (): Quad[] =>
+    fourthCorners(corner, right, below).map((fourth): Quad => [corner, right, fourth, below]);
+  return { members: [corner, right, below], placements, span, oddness: skew + stretch + unequal + faint + span / 400 };
 }
 
-/** For a code that has lost a finder to glare or damage. The two may share a side or a diagonal. */
+export function triples(finders: Finder[]): Group[] {
+  const groups = finders.flatMap(corner => {
+    const partners = partnersOf(corner, finders);
+    return partners.flatMap(right => partners.map(below => triple(corner, right, below)));
+  });
+  return groups.filter(group => group !== null).sort((a, b) => a.oddness - b.oddness);
+}
+
+/** The two may share a side or a diagonal. */
+function pair(a: Finder, b: Finder): Group[] {
+  const turn = (from: Point, share: number): Point => ({
+    x: from.x - share * (b.y - a.y),
+    y: from.y + share * (b.x - a.x),
+  });
+  const middle = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+  const span = (2 * distance(a, b)) / (a.unit + b.unit);
+  const oddness = Math.abs(Math.log(a.unit / b.unit)) + 2 / Math.min(a.crossings, b.crossings) + span / 200;
+  const onSide = (): Quad[] =>
+    [1, 0.85, 1.15].flatMap((depth): Quad[] => [
+      [a, b, turn(b, depth), turn(a, depth)],
+      [b, turn(b, depth), turn(a, depth), a],
+    ]);
+  const onDiagonal = (): Quad[] => [[turn(middle, -0.5), b, turn(middle, 0.5), a]];
+  return [
+    { members: [a, b], placements: onSide, span, oddness },
+    { members: [a, b], placements: onDiagonal, span: span / Math.SQRT2, oddness },
+  ];
+}
+
+/** For a code that has lost a finder to glare or damage. */
 export function pairs(finders: Finder[]): Group[] {
-  const groups: Group[] = [];
-  for (const a of finders) {
-    for (const b of partnersOf(a, finders)) {
-      const turn = (from: Point, share: number): Point => ({
-        x: from.x - share * (b.y - a.y),
-        y: from.y + share * (b.x - a.x),
-      });
-      const middle = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
-      const span = (2 * distance(a, b)) / (a.unit + b.unit);
-      const oddness = Math.abs(Math.log(a.unit / b.unit)) + 2 / Math.min(a.crossings, b.crossings) + span / 200;
-      const onSide = (): Quad[] =>
-        [1, 0.85, 1.15].flatMap((depth): Quad[] => [
-          [a, b, turn(b, depth), turn(a, depth)],
-          [b, turn(b, depth), turn(a, depth), a],
-        ]);
-      groups.push({ members: [a, b], placements: onSide, span, oddness });
-      groups.push({
-        members: [a, b],
-        placements: () => [[turn(middle, -0.5), b, turn(middle, 0.5), a]],
-        span: span / Math.SQRT2,
-        oddness,
-      });
-    }
-  }
-  return groups.sort((a, b) => a.oddness - b.oddness);
+  return finders.flatMap(a => partnersOf(a, finders).flatMap(b => pair(a, b))).sort((a, b) => a.oddness - b.oddness);
 }

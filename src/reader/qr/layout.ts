@@ -2,8 +2,8 @@
 
 // What the QR standard fixes for a symbol of each size.
 
-export const DARK = 1;
-export const LIGHT = -1;
+const DARK = 1;
+const LIGHT = -1;
 export const LEAST_SIZE = 21;
 export const MOST_SIZE = 177;
 /** How far a finder's centre lies from the symbol's edges, in modules. */

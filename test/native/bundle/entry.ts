@@ -1,9 +1,11 @@
 // Runs in the Linux host. It does the job that its argument names, and prints the answer as JSON.
 import { describeCode } from '../../../src/domain/describe';
+import { createTranslator } from '../../../src/locales/i18n';
 import { readCameraFrame } from '../../../src/platform/camera/readCameraFrame.native';
 import { codec } from '../../../src/platform/codec';
 import { engine, pictureLoader } from '../../../src/platform/codec/engine.native';
 import { readFile } from '../../../src/platform/codec/readFile.native';
+import { createStore } from '../../../src/state/store';
 import { serialise } from './serialise';
 
 declare const argument: string;
@@ -28,6 +30,12 @@ const jobs = {
       return Date.now() - start;
     });
     return { first, mean: all / texts.length };
+  },
+  /** Milliseconds to load and set up what the first screen needs of our own code: settings, texts and the reader. */
+  timeStart() {
+    const start = Date.now();
+    const loaded = [createStore(), createTranslator('de').t('scan.choose.title', { count: 2 }), readCameraFrame, codec];
+    return loaded.every(Boolean) && Date.now() - start;
   },
   serialise: () => serialise({ readCameraFrame, readFile, engine, pictureLoader }),
 };

@@ -1,7 +1,7 @@
-// The app's own Metro and Babel set-up, with the two libraries that need a phone replaced.
+// The app's own Metro and Babel set-up, with the libraries that need a phone replaced.
 const config = require('../../../metro.config');
 
-const STAND_INS = new Set(['react-native', 'react-native-worklets']);
+const STAND_INS = new Set(['react-native', 'react-native-worklets', '@op-engineering/op-sqlite']);
 
 module.exports = {
   ...config,

@@ -1,6 +1,9 @@
-// What the codec needs of react-native and react-native-worklets. There is one thread here.
+// What the codec and the store need of react-native, its worklets and op-sqlite. There is one thread here.
 module.exports = {
   Platform: { OS: 'ios' },
+  Storage: function () {
+    this.getItemSync = () => undefined;
+  },
   registerCustomSerializable() {},
   createWorkletRuntime: () => ({}),
   runOnRuntimeAsync: async (_, worklet) => worklet(),

@@ -8,7 +8,7 @@ const ALARM_SCORE = 2;
 
 const TABLES = unpack(model);
 
-export function hostScore(host: Host): number {
+function hostScore(host: Host): number {
   return forestScore(model.trees, featuresOf(host, TABLES));
 }
 
