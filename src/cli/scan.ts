@@ -10,7 +10,6 @@ import { newCameraReader, readFrame } from '../reader/readFrame';
 import { readPhoto } from '../reader/readPhoto';
 import { loadEngine } from './loadEngine';
 import { loadPicture } from './loadPicture';
-import { codeAsJson, codeAsText, jsonLine } from './report';
 
 interface Reading {
   codes: Code[];
@@ -48,7 +47,12 @@ export async function scan(
 ): Promise<void> {
   const loading = loadEngine({ zxing: 'zxing.wasm', kernels: 'kernels.wasm' }, programFolder);
   for (const file of files) {
-    const [engine, picture] = await Promise.all([loading, loadPicture(file)]);
+    // The link check's data loads while another thread decodes the picture.
+    const [engine, picture, { codeAsJson, codeAsText, jsonLine }] = await Promise.all([
+      loading,
+      loadPicture(file),
+      import('./report'),
+    ]);
     const { codes, error, ...figures } = read(engine, picture, frames);
     if (error) process.exitCode = 1;
     if (json) process.stdout.write(jsonLine({ file, ...figures, codes: codes.map(codeAsJson), error }));
