@@ -61,6 +61,7 @@ test('6. "Scan next code" resumes the camera, and close returns to the previous 
   await expect.poll(isLive).toBe(true);
   await app.tab('History');
   await app.tap(/^a note/);
+  await expect(app.page.locator(':focus')).toHaveText('TextQR Code');
   await app.tap('Close');
   await expect(app.page.getByRole('tab', { name: 'History' })).toHaveAttribute('aria-selected', 'true');
   await expect(app.button(/^a note/)).toBeFocused();

@@ -36,12 +36,7 @@ texts.push(texts[apache].split('END OF TERMS AND CONDITIONS')[0]);
 packages.push({ name: 'zxing-cpp', licence: 'Apache-2.0', text: texts.length - 1 });
 
 // top-sites is installed only to regenerate the link data. Its terms are the MIT licence, like ours.
-texts.push(
-  readFileSync('LICENSE', 'utf8').replace(
-    /Copyright.*/,
-    'Copyright © 2018 Kiko Beats <josefrancisco.verdu@gmail.com> (kikobeats.com)',
-  ),
-);
+texts.push(readFileSync('LICENSE', 'utf8').replace(/Copyright.*/, 'Copyright © 2018 Kiko Beats'));
 packages.push({ name: 'top-sites', licence: 'MIT', text: texts.length - 1 });
 
 mkdirSync(OUTPUT, { recursive: true });

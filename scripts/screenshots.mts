@@ -2,20 +2,35 @@
 import { mkdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { startApp } from '../e2e/support/app';
-import { qrPng } from '../test/core/pictures';
+import { toSvgPath } from '../src/domain/make/matrix';
+import { qrMatrix, seeded } from '../test/core/pictures';
 
 const FOLDER = 'docs/screenshots';
 const ANIMATION_MS = 400;
 
+/** A card on a table. Its code's data is scrambled, so that nothing is read and the viewfinder stays up. */
+async function menuCard(): Promise<Buffer> {
+  const matrix = qrMatrix('https://example.org/menu');
+  const random = seeded(3);
+  const isData = (at: number): boolean =>
+    [at % matrix.width, at / matrix.width].every(place => place >= 12 && place < 29);
+  const path = toSvgPath({
+    ...matrix,
+    modules: matrix.modules.map((dark, at) => (isData(at) ? Math.round(random()) : dark)),
+  });
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1280" height="720">
+    <radialGradient id="lamp"><stop stop-color="#555"/><stop offset="1" stop-color="#111"/></radialGradient>
+    <rect width="1280" height="720" fill="url(#lamp)"/>
+    <g transform="translate(640 360) rotate(-5)">
+      <rect x="-98" y="-108" width="196" height="216" rx="10" fill="#e8e8e8"/>
+      <text y="-78" text-anchor="middle" font-family="serif" font-size="20" letter-spacing="4">MENU</text>
+      <path d="${path}" transform="translate(-91 -76) scale(5.5)" fill="#181818"/>
+    </g></svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
 mkdirSync(FOLDER, { recursive: true });
-// Too blurred to read, so that the viewfinder stays up.
-const app = await startApp({
-  camera: [
-    await sharp(await qrPng('https://example.org/menu', 7))
-      .blur(9)
-      .toBuffer(),
-  ],
-});
+const app = await startApp({ camera: [await menuCard()] });
 
 async function shoot(name: string): Promise<void> {
   await app.page.waitForTimeout(ANIMATION_MS);

@@ -23,6 +23,7 @@ const WORKING_SIDE = 600;
 /** The costly stages take turns, one a frame, so each comes round in this many frames. */
 const CYCLE = 10;
 const FINE_BLOB_TURNS = [0, 2, 6, 8];
+const CLEAR_BLOB_SCORE = 2.5;
 const NEIGHBOUR_STAGES = 3;
 const LIGHT_EFFORT = { groups: 4, failures: 1, withPairs: false, leastCrossings: 3 };
 const DEEP_EFFORT = { groups: 12, failures: 2, withPairs: true, leastCrossings: 3 };
@@ -35,10 +36,12 @@ function searchFrame(search: Search, turn: number): void {
   const { pyramid } = search;
   const working = levelWithin(pyramid, WORKING_SIDE);
   const glance = levelWithin(pyramid, GLANCE_SIDE);
-  const blobs = findBlobs(search, FINE_BLOB_TURNS.includes(turn) ? working : glance, working + 2);
+  const isFine = FINE_BLOB_TURNS.includes(turn);
+  const blobs = findBlobs(search, isFine ? working : glance, working + 2);
   const ofKind = (wanted: Blob['kind']): Blob[] => blobs.filter(({ kind }) => kind === wanted);
-  readBlobs(search, blobs, 1, false);
-  if (search.found.length === 0 && turn !== 0) readByFinders(search, glance, glance, LIGHT_EFFORT);
+  // A clear code makes a strong blob, so weak ones can wait for the next fine turn.
+  readBlobs(search, isFine ? blobs : blobs.filter(({ score }) => score > CLEAR_BLOB_SCORE), 1, false);
+  if (search.found.length === 0 && turn !== 0 && turn !== 3) readByFinders(search, glance, glance, LIGHT_EFFORT);
   if (search.found.length > 0) return;
 
   const turns = [
@@ -46,7 +49,7 @@ function searchFrame(search: Search, turn: number): void {
     () => readLevel(search, glance, { tryRotate: true, tryInvert: true }),
     () => readBlobs(search, ofKind('bars'), 2, true),
     () => readByFinders(search, glance, glance + 1, DEEP_EFFORT),
-    () => readByFinders(search, 0, working, DEEP_EFFORT),
+    () => readByFinders(search, 0, Math.max(0, working - 1), DEEP_EFFORT),
     () => readLevel(search, working, {}),
     () => readBlobs(search, ofKind('matrix'), 1, true),
     () => readBlobs(search, ofKind('bars'), 1, true),

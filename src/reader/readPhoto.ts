@@ -42,8 +42,8 @@ const FINEST_SIDE = 4800;
 const SMALL_PICTURE_SIDE = 700;
 const LEAST_SIDE = 8;
 
-const SMALL_CODE_SIDE = 130;
-const LEAST_NEIGHBOUR_SCORE = 2;
+const SMALL_CODE_SIDE = 90;
+const LEAST_SCORE_TO_RESTORE = 3.5;
 const FAINT_RADIUS = 24;
 const GREAT_EFFORT = { groups: 60, failures: 8, withPairs: true, leastCrossings: 1 };
 
@@ -55,7 +55,7 @@ export function surveyStages(search: Search): (() => void)[] {
   const patience = Math.ceil((2 * Math.max(width, height)) / Math.min(width, height));
   let blobs: Blob[] = [];
   return [
-    () => readLevel(search, levelWithin(pyramid, GLANCE_SIDE), { formats: MATRIX_FORMATS }),
+    () => readLevel(search, levelWithin(pyramid, GLANCE_SIDE), { formats: MATRIX_FORMATS, tryHarder: false }),
     () => readByFinders(search, levelWithin(pyramid, FINDER_SIDE), Infinity, USUAL_EFFORT),
     () => readBlobs(search, (blobs = findBlobs(search, levelWithin(pyramid, LOCATOR_SIDE), Infinity)), patience, false),
     () => readFailures(search, 2),
@@ -66,7 +66,7 @@ export function surveyStages(search: Search): (() => void)[] {
       else
         readBlobs(
           search,
-          blobs.filter(({ kind, score }) => kinds.includes(kind) && score > LEAST_NEIGHBOUR_SCORE),
+          blobs.filter(({ kind, score }) => kinds.includes(kind) && score > LEAST_SCORE_TO_RESTORE),
           1,
           true,
         );

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
+    minWidth: '30%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import type { Payload } from '../payload/types';
 
 /** Ignores case, accents and character width. Composing again keeps Korean syllables and Japanese voicing whole. */
 export function foldForSearch(text: string): string {
+  if (/^[ -~\n]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

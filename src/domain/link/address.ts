@@ -4,6 +4,8 @@ import { basicURLParse, serializeHost, serializePath, serializeURL } from 'whatw
 import type { Address } from './types';
 
 const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false, detectIp: false };
+/** More than one code can hold. The parser takes seconds on text many times as long. */
+const MOST_ADDRESS_LENGTH = 10_000;
 const WEB_SCHEME = /^https?:/i;
 const BARE_HOST = /^([^\s/\\?#:@]+)(?::\d{1,5})?(?:[/\\?#]\S*)?$/;
 const FOUR_PARTS = /^\d{1,3}(?:\.\d{1,3}){3}$/;
@@ -26,7 +28,7 @@ export function registered(name: string): { site: string; ending: string } | nul
 }
 
 function parse(text: string): Address | null {
-  const url = basicURLParse(text);
+  const url = text.length <= MOST_ADDRESS_LENGTH ? basicURLParse(text) : null;
   if (!url) return null;
   const host = url.host === null ? '' : serializeHost(url.host);
   const isIp = url.host !== null && typeof url.host !== 'string';
@@ -50,7 +52,7 @@ function parse(text: string): Address | null {
 /** Typing a payload and checking its link parse the same text, and parsing is most of a check's time. */
 let last: { text: string; address: Address | null } | undefined;
 
-/** The one parser for every address, on every platform. Null when the URL Standard rejects the text. */
+/** The one parser for every address, on every platform. Null when the URL Standard rejects the text, or it is too long. */
 export function parseAddress(text: string): Address | null {
   if (last?.text !== text) last = { text, address: parse(text) };
   return last.address;

@@ -57,6 +57,13 @@ test('a risky ending counts towards danger, and weak findings never do', () => {
   expect(checkLink('http://paypal-secure.example/\u200b/app.apk').verdict).toBe('caution');
 });
 
+test('the longest address that a code holds is checked, and a far longer one is refused', () => {
+  expect([7000, 10_000].map(length => codesOf(`https://example.org/${'a'.repeat(length)}`))).toEqual([
+    [],
+    ['UNPARSEABLE'],
+  ]);
+});
+
 test('a brand in the path counts on free hosting only', () => {
   expect(codesOf('https://someone.github.io/netflix-login')).toContain('BRAND_IN_PATH');
   expect(codesOf('https://example.org/netflix-login')).toEqual([]);

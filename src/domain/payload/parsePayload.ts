@@ -20,6 +20,7 @@ const contact = (card: ContactCard | null): Payload | null => card && { type: 'c
 
 /** How each kind of code starts, and its parser, which gets what follows that start and the whole text. */
 const PARSERS: [RegExp, (rest: string, text: string) => Payload | null][] = [
+  [/^https?:/i, (_, text) => parseWebLink(text)],
   [/^WIFI:/i, rest => parseWifi(rest)],
   [/^BEGIN:\s?VCARD/i, (_, text) => contact(parseVcard(text))],
   [/^MECARD:/i, rest => contact(parseMecard(rest))],

@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     minHeight: 240,
     marginHorizontal: -space.s,
     borderRadius: radius.l,
+    borderWidth: 1,
+    borderColor: colour.hairline,
     overflow: 'hidden',
     backgroundColor: colour.surface,
   },

@@ -11,6 +11,7 @@ const MARGIN = 0.3;
 const MOST_PATCH_SIDE = 560;
 const MOST_ENLARGEMENT = 2;
 const LEAST_SCORE = 0.7;
+const LEAST_NEIGHBOUR_SCORE = 1.5;
 
 /** The best blobs of the levels from `first` to `last`, the best first. */
 export function findBlobs({ engine, pyramid }: Search, first: number, last: number): Blob[] {
@@ -48,7 +49,9 @@ export function readBlobs(search: Search, blobs: Blob[], patience: number, isDee
   const left = { bars: patience, matrix: patience };
   for (const blob of blobs) {
     const { kind, outline } = blob;
-    if (left[kind] === 0 || search.shouldStop()) continue;
+    // Once something has been read, a weak blob is most likely the print around it.
+    const isWeak = search.found.length > 0 && blob.score < LEAST_NEIGHBOUR_SCORE;
+    if (left[kind] === 0 || isWeak || search.shouldStop()) continue;
     if (
       isTaken(search, centreOf(outline)) ||
       search.found.some(

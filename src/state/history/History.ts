@@ -93,12 +93,12 @@ export class History {
 
   /** The one way in, so the rules on secrets and size hold for scans, imports and undo alike. */
   async insert(entries: Entry[], spared = ''): Promise<ScanRecord[]> {
-    const { success } = await this.records.bulkInsert(
-      entries.filter(({ facts }) => !holdsSecret(facts.rawText)).map(toStored),
-    );
+    const records = entries.filter(({ facts }) => !holdsSecret(facts.rawText)).map(toStored);
+    const { error } = await this.records.bulkInsert(records);
     // The records are saved by now. If pruning fails, the next insert prunes more.
     await this.prune(spared).catch(() => undefined);
-    return success.map(plain);
+    const present = new Set(error.map(({ documentId }) => documentId));
+    return records.filter(({ id }) => !present.has(id));
   }
 
   private async prune(spared: string): Promise<void> {

@@ -30,7 +30,8 @@ export function unpack({ weights, weightStep, surprises }: PackedTables): Tables
 /** The sum of the trees' leaves: the log-odds of phishing, were the two as common as in training. */
 export function forestScore(trees: Tree[], values: ArrayLike<number>): number {
   let score = 0;
-  for (const { features, thresholds, leaves } of trees) {
+  for (let index = 0; index < trees.length; index++) {
+    const { features, thresholds, leaves } = trees[index];
     let node = 0;
     while (node < features.length) node = 2 * node + (values[features[node]] > thresholds[node] ? 2 : 1);
     score += leaves[node - features.length];
