@@ -32,6 +32,11 @@ export interface Kernels {
    * the quadrupled gradient angle, weighted by it. The buffer is twice that long: its second half is scratch.
    */
   measureCells(pixels: ArrayBuffer, width: number, height: number, stride: number, cells: ArrayBuffer): boolean;
+  /**
+   * One byte a cell: 1 for bars, 2 for a matrix, or 0. `limits` is five float32: the least strength and doubled-angle
+   * agreement of bars; then the least strength, most doubled-angle and least quadrupled-angle agreement of a matrix.
+   */
+  markCells(cells: ArrayBuffer, limits: ArrayBuffer, kinds: ArrayBuffer): boolean;
   /** Crossings of 1:1:3:1:1 in an equalised picture, as float32: their count, then x, y, module size and polarity of each. */
   findFinders(pixels: ArrayBuffer, width: number, height: number, stride: number, finders: ArrayBuffer): boolean;
   /**

@@ -15,7 +15,6 @@ const CELL = 8;
 const MEASURES = 5;
 const NONE = 0;
 const BARS = 1;
-const MATRIX = 2;
 
 const LEAST_BAR_STRENGTH = 0.22;
 const LEAST_MATRIX_STRENGTH = 0.3;
@@ -30,29 +29,6 @@ const MOST_SAMPLED_CELLS = 300;
 const STRAY_SHARE = 0.02;
 /** Cells start one pixel in from the edge. */
 const CELL_CENTRE = 0.625;
-
-/** Each cell's kind, and the cells that have one. */
-function classify(cells: Float32Array, count: number): { kinds: Uint8Array; seeds: number[] } {
-  const kinds = new Uint8Array(count);
-  const seeds: number[] = [];
-  const [barShare, matrixShare, gridShare] = [
-    LEAST_BAR_AGREEMENT ** 2,
-    MOST_MATRIX_AGREEMENT ** 2,
-    LEAST_GRID_AGREEMENT ** 2,
-  ];
-  for (let cell = 0, at = 0; cell < count; cell++, at += MEASURES) {
-    const strength = cells[at];
-    if (strength < LEAST_BAR_STRENGTH) continue;
-    const doubled = (cells[at + 1] * cells[at + 1] + cells[at + 2] * cells[at + 2]) / (strength * strength);
-    if (doubled > barShare) kinds[cell] = BARS;
-    else if (doubled > matrixShare || strength < LEAST_MATRIX_STRENGTH) continue;
-    else if (cells[at + 3] * cells[at + 3] + cells[at + 4] * cells[at + 4] > gridShare * strength * strength)
-      kinds[cell] = MATRIX;
-    else continue;
-    seeds.push(cell);
-  }
-  return { kinds, seeds };
-}
 
 /** Takes the connected cells of one kind out of `kinds`, and sums their two angle measures. */
 function flood(
@@ -119,10 +95,18 @@ export function locate({ kernels }: Engine, pyramid: Pyramid, level: number): Bl
   if (columns < 1 || count < LEAST_CELLS) return [];
   const cells = new Float32Array(2 * MEASURES * count);
   accepted(kernels.measureCells(pixels, width, height, stride, cells.buffer));
-  const { kinds, seeds } = classify(cells, count);
+  const kinds = new Uint8Array(count);
+  const limits = new Float32Array([
+    LEAST_BAR_STRENGTH,
+    LEAST_BAR_AGREEMENT,
+    LEAST_MATRIX_STRENGTH,
+    MOST_MATRIX_AGREEMENT,
+    LEAST_GRID_AGREEMENT,
+  ]);
+  accepted(kernels.markCells(cells.buffer, limits.buffer, kinds.buffer));
   const scale = CELL << level;
   const blobs: Blob[] = [];
-  for (const seed of seeds) {
+  for (let seed = 0; seed < count; seed++) {
     if (kinds[seed] === NONE) continue;
     const isBars = kinds[seed] === BARS;
     const { members, cos, sin } = flood(kinds, cells, columns, seed);

@@ -9,6 +9,7 @@ const NOISE_POWER = 0.004;
 const FREQUENCIES = 48;
 /** A swing smaller than this share of the line's range is no bar. */
 const LEAST_SWING = 0.12;
+const RANGE_SAMPLES = 97;
 const SUBPIXELS = 2;
 
 /** The Wiener filter that undoes a Gaussian blur of this many samples. */
@@ -33,7 +34,10 @@ export function filtered({ kernels }: Engine, line: Scanline, taps: ArrayBuffer)
 
 /** Where the line turns, bright and dark by turns. */
 export function extrema(line: Scanline): number[] {
-  const middle = line.slice(line.length >> 2, (3 * line.length) >> 2).sort();
+  const middle = new Float32Array(RANGE_SAMPLES);
+  for (let at = 0; at < RANGE_SAMPLES; at++)
+    middle[at] = line[((line.length * (RANGE_SAMPLES + 2 * at)) / (4 * RANGE_SAMPLES)) | 0];
+  middle.sort();
   const swing = Math.max(
     3,
     LEAST_SWING * (middle[Math.floor(middle.length * 0.97)] - middle[Math.floor(middle.length * 0.03)]),

@@ -33,8 +33,9 @@ struct Arguments {
 extern "C" int LLVMFuzzerTestOneInput(const uint8_t* data, size_t size) {
   FuzzedDataProvider input(data, size);
   Arguments arguments{input};
-  int chosen = input.ConsumeIntegralInRange(0, 11);
+  int chosen = input.ConsumeIntegralInRange(0, 12);
   const auto callChosen = [&](auto... kernels) { ((chosen-- == 0 ? arguments.call(kernels) : void()), ...); };
-  callChosen(toGrey, halve, warp, equalise, measureCells, findFinders, matchPoints, measurePhases, smooth, averageBand, convolve, fitEan);
+  callChosen(toGrey, halve, warp, equalise, measureCells, markCells, findFinders,
+             matchPoints, measurePhases, smooth, averageBand, convolve, fitEan);
   return 0;
 }
