@@ -7,7 +7,6 @@ export const common: Translation<typeof en> = {
   cancel: 'Abbrechen',
   save: 'Speichern',
   share: 'Teilen',
-  copy: 'Kopieren',
   copied: 'Kopiert',
   copyFailed: 'Die Zwischenablage ist nicht verfügbar.',
   handoffFailed: 'Keine App auf diesem Gerät konnte das übernehmen. Sie können es stattdessen kopieren.',

@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   share: 'Share',
-  copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'The clipboard is not available.',
   handoffFailed: 'No app on this device could take this. You can copy it instead.',

@@ -7,7 +7,6 @@ export const common: Translation<typeof en> = {
   cancel: 'Annuler',
   save: 'Enregistrer',
   share: 'Partager',
-  copy: 'Copier',
   copied: 'Copié',
   copyFailed: 'Le presse-papiers n’est pas disponible.',
   handoffFailed: 'Aucune app de cet appareil n’a pu prendre le relais. Vous pouvez copier le contenu.',

@@ -7,7 +7,6 @@ export const common: Translation<typeof en> = {
   cancel: 'キャンセル',
   save: '保存',
   share: '共有',
-  copy: 'コピー',
   copied: 'コピーしました',
   copyFailed: 'クリップボードを使用できません。',
   handoffFailed: '対応するアプリがこの端末にありません。代わりにコピーできます。',

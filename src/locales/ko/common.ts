@@ -7,7 +7,6 @@ export const common: Translation<typeof en> = {
   cancel: '취소',
   save: '저장',
   share: '공유',
-  copy: '복사',
   copied: '복사했어요',
   copyFailed: '클립보드를 사용할 수 없어요.',
   handoffFailed: '이 기기에 처리할 수 있는 앱이 없어요. 대신 복사할 수 있어요.',
