@@ -55,7 +55,7 @@ export function surveyStages(search: Search): (() => void)[] {
   const patience = Math.ceil((2 * Math.max(width, height)) / Math.min(width, height));
   let blobs: Blob[] = [];
   return [
-    () => readLevel(search, levelWithin(pyramid, GLANCE_SIDE), { formats: MATRIX_FORMATS, tryHarder: false }),
+    () => readLevel(search, levelWithin(pyramid, GLANCE_SIDE), { formats: MATRIX_FORMATS }),
     () => readByFinders(search, levelWithin(pyramid, FINDER_SIDE), Infinity, USUAL_EFFORT),
     () => readBlobs(search, (blobs = findBlobs(search, levelWithin(pyramid, LOCATOR_SIDE), Infinity)), patience, false),
     () => readFailures(search, 2),

@@ -1,5 +1,5 @@
 // SQLite on the browser's private file system, whose synchronous handles exist only in workers.
-import startSqlite, { type PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import startSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { Sql, SqlRow } from './port';
 
@@ -15,17 +15,7 @@ const connection: Sql = {
     (await opening).selectObjects(sql, parameters.length > 0 ? parameters : undefined) as SqlRow[],
   async transact(commands) {
     (await opening).transaction(database => {
-      // An import repeats one statement thousands of times, so each is prepared once.
-      const prepared = new Map<string, PreparedStatement>();
-      try {
-        for (const [sql, parameters] of commands) {
-          const statement = prepared.get(sql) ?? database.prepare(sql);
-          prepared.set(sql, statement);
-          (parameters.length > 0 ? statement.bind(parameters) : statement).stepReset();
-        }
-      } finally {
-        prepared.forEach(statement => statement.finalize());
-      }
+      for (const [sql, bind] of commands) database.exec({ sql, bind: bind.length > 0 ? bind : undefined });
     });
   },
 };

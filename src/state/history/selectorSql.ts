@@ -2,8 +2,7 @@ import type { FilledMangoQuery } from 'rxdb/plugins/core';
 import type { SqlCommand, SqlValue } from '../../platform/storage/port';
 import { COLUMNS } from './table';
 
-export const sqlValue = (value: unknown): SqlValue =>
-  typeof value === 'boolean' ? Number(value) : (value as SqlValue);
+const sqlValue = (value: unknown): SqlValue => (typeof value === 'boolean' ? Number(value) : (value as SqlValue));
 
 /** A `$regex` that matches exactly this text. It is the only kind that the storage takes. */
 export const literalPattern = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');

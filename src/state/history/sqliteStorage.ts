@@ -9,18 +9,23 @@ import {
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
 import { Subject, type ObservedValueOf } from 'rxjs';
 import type { Sql, SqlCommand, SqlValue } from '../../platform/storage/port';
-import { orderClause, sqlValue, whereClause } from './selectorSql';
+import { orderClause, whereClause } from './selectorSql';
 import { COLUMNS, type StoredRecord } from './table';
 
 type Row = RxDocumentData<StoredRecord>;
 type Instance = RxStorageInstance<StoredRecord, unknown, unknown>;
 
-const UPSERT = `INSERT OR REPLACE INTO records (${COLUMNS.join(', ')}, json) VALUES (${COLUMNS.map(() => '?, ').join('')}?)`;
+// Each takes all its rows as one JSON array, since binding thousands of values one by one is slow.
+const UPSERT = `INSERT OR REPLACE INTO records (${COLUMNS.join(', ')}, json)
+  SELECT ${COLUMNS.map(column => `value ->> '${column}'`).join(', ')}, value FROM json_each(?)`;
+const WITH_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 
 /** RxDB deletes by marking. We remove the row, so that its text leaves the file. */
-function commandFor(row: Row): SqlCommand {
-  if (row._deleted) return ['DELETE FROM records WHERE id = ?', [row.id]];
-  return [UPSERT, [...COLUMNS.map(column => sqlValue(row[column])), JSON.stringify(row)]];
+function commandsFor(rows: Row[]): SqlCommand[] {
+  return [
+    [UPSERT, [JSON.stringify(rows.filter(row => !row._deleted))]],
+    [`DELETE FROM records ${WITH_IDS}`, [JSON.stringify(rows.filter(row => row._deleted).map(({ id }) => id))]],
+  ];
 }
 
 function recordsInstance(
@@ -41,8 +46,9 @@ function recordsInstance(
       false,
     );
     const sorted = categorizeBulkWriteRows(instance, 'id', new Map(present.map(row => [row.id, row])), rows, context);
-    const commands = [...sorted.bulkInsertDocs, ...sorted.bulkUpdateDocs].map(({ document }) => commandFor(document));
-    if (commands.length > 0) await sql.transact(commands);
+    await sql.transact(
+      commandsFor([...sorted.bulkInsertDocs, ...sorted.bulkUpdateDocs].map(({ document }) => document)),
+    );
     if (sorted.eventBulk.events.length > 0) changes.next(sorted.eventBulk);
     return { error: sorted.errors };
   };
@@ -59,7 +65,7 @@ function recordsInstance(
       lastWrite = written.catch(() => undefined);
       return written;
     },
-    findDocumentsById: ids => select('WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]),
+    findDocumentsById: ids => select(WITH_IDS, [JSON.stringify(ids)]),
     async query({ query }) {
       const [where, parameters] = whereClause(query);
       return { documents: await select(`${where} ${orderClause(query)}`, parameters) };
